@@ -3,12 +3,41 @@ export type Language = (typeof LANGUAGES)[number];
 export type LocalizedText = Readonly<Record<Language, string>>;
 
 export const CREATURE_TYPES = [
-  'normal', 'fighting', 'flying', 'poison', 'ground', 'rock', 'bug', 'ghost', 'steel', 'fire', 'water', 'grass', 'electric', 'psychic', 'ice', 'dragon', 'dark', 'fairy',
+  'normal',
+  'fighting',
+  'flying',
+  'poison',
+  'ground',
+  'rock',
+  'bug',
+  'ghost',
+  'steel',
+  'fire',
+  'water',
+  'grass',
+  'electric',
+  'psychic',
+  'ice',
+  'dragon',
+  'dark',
+  'fairy',
 ] as const;
 export type CreatureType = (typeof CREATURE_TYPES)[number];
 
 /** Origin regions in release order. `unknown` holds 808 and 809, which have no official region. */
-export const REGIONS = ['kanto', 'johto', 'hoenn', 'sinnoh', 'unova', 'kalos', 'alola', 'unknown', 'galar', 'hisui', 'paldea'] as const;
+export const REGIONS = [
+  'kanto',
+  'johto',
+  'hoenn',
+  'sinnoh',
+  'unova',
+  'kalos',
+  'alola',
+  'unknown',
+  'galar',
+  'hisui',
+  'paldea',
+] as const;
 export type Region = (typeof REGIONS)[number];
 
 export const STAT_KEYS = ['hp', 'atk', 'def', 'spa', 'spd', 'spe'] as const;
