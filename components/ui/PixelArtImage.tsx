@@ -23,13 +23,13 @@ const NEIGHBOR_OFFSETS = [
 ] as const;
 
 function buildColorGrid({ rows, palette }: PixelArt): ColorGrid {
-  return rows.map((row) => [...row].map((key) => palette[key]));
+  return rows.map((row) => Array.from(row).map((key) => palette[key]));
 }
 
 function buildSilhouetteGrid({ rows }: PixelArt): ColorGrid {
   const isTransparent = (x: number, y: number): boolean => (rows[y]?.[x] ?? TRANSPARENT_KEY) === TRANSPARENT_KEY;
   return rows.map((row, y) =>
-    [...row].map((_key, x) => {
+    Array.from(row).map((_key, x) => {
       if (isTransparent(x, y)) return undefined;
       const isEdge = NEIGHBOR_OFFSETS.some(([dx, dy]) => isTransparent(x + dx, y + dy));
       return isEdge ? SILHOUETTE_COLORS.outline : SILHOUETTE_COLORS.fill;
