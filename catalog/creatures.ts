@@ -16,7 +16,7 @@ export function getCreatureRow<Row>(table: readonly Row[], id: number): Row {
   if (!isCreatureId(id)) {
     throw new RangeError(`Creature id must be an integer from 1 to ${CREATURE_COUNT}; received ${String(id)}.`);
   }
-  return getRow<number, Row>(table, id - 1, 'creatures');
+  return getRow(table, id - 1, 'creatures');
 }
 
 function decodeCreature(id: number): Creature {

@@ -1,4 +1,4 @@
-import { ENCOUNTER_METHODS, type EncounterMethod, type GameEncounters } from '@/types/encounter';
+import { ENCOUNTER_METHODS, type GameEncounters } from '@/types/encounter';
 
 import { getCreatureRow } from './creatures';
 import { getRow, type PackedEncounters, type PackedText, unpackText, type VersionRow } from './schema';
@@ -16,7 +16,7 @@ export function getEncounters(id: number): GameEncounters[] {
     const [gameSlug, gameName] = getRow(versions, versionId, 'versions');
     const encounters = packedEncounters.map(([locationId, methodIndex, minLevel, maxLevel]) => ({
       locationName: unpackText(getRow(locations, locationId, 'locations')),
-      method: getRow<number, EncounterMethod>(ENCOUNTER_METHODS, methodIndex, 'encounter methods'),
+      method: getRow(ENCOUNTER_METHODS, methodIndex, 'encounter methods'),
       minLevel,
       maxLevel,
     }));

@@ -75,11 +75,10 @@ export function unpackText(text: PackedText): LocalizedText {
 }
 
 /** Returns `table[key]`. Throws a RangeError that names `tableName` and `key` when the row is absent. */
-export function getRow<Key extends string | number, Row>(
-  table: Readonly<Record<Key, Row>>,
-  key: Key,
-  tableName: string,
-): Row {
-  if (!Object.hasOwn(table, key)) throw new RangeError(`Table "${tableName}" has no row with key ${key}.`);
-  return table[key];
+export function getRow<Row>(table: Readonly<Record<number, Row>>, key: number, tableName: string): Row;
+export function getRow<Row>(table: Readonly<Record<string, Row>>, key: string, tableName: string): Row;
+export function getRow<Row>(table: Readonly<Record<string, Row>>, key: string | number, tableName: string): Row {
+  const row = table[key];
+  if (row === undefined) throw new RangeError(`Table "${tableName}" has no row with key ${key}.`);
+  return row;
 }

@@ -4,12 +4,17 @@ import type { EvolutionLink, EvolutionMethod } from '@/types/evolution';
 
 import { CONDITION_COLUMNS, createConditionParser } from './evolutionConditions';
 import { FORM_NAMES } from './localNames';
-import { groupBy, readSlugs, readTable, readTranslations, requireCompleteText } from './tables';
+import { groupBy, type PartialText, readSlugs, readTable, readTranslations, requireCompleteText } from './tables';
+
+interface Form {
+  identifier: string;
+  name: PartialText | undefined;
+}
 
 interface SourceMethod {
   conditions: EvolutionMethod;
-  requiredForm?: LocalizedText;
-  resultingForm?: LocalizedText;
+  requiredForm?: Form;
+  resultingForm?: Form;
   /** Absent on the standard methods. */
   gameSlug?: string;
 }
@@ -17,37 +22,51 @@ interface SourceMethod {
 const MILOTIC_ID = '350';
 const METEORITE_ID = '537';
 
-/** Returns a function that looks up a form's name by id; `undefined` for a form that needs no mention. */
-function createFormLookup(csvDirectory: string): (formId: string) => LocalizedText | undefined {
-  const forms = Object.fromEntries(
+/** Returns a function that looks up a form by id. It returns `undefined` for a creature's unnamed base form. */
+function createFormLookup(csvDirectory: string): (formId: string) => Form | undefined {
+  const identifiers = Object.fromEntries(
     readTable(csvDirectory, 'pokemon_forms', ['id', 'form_identifier']).map((row) => [row.id, row.form_identifier]),
   );
   const names = readTranslations(csvDirectory, 'pokemon_form_names', 'pokemon_form_id', 'form_name');
   return (formId) => {
-    const identifier = forms[formId]?.replace(/-[a-z]+-sweet$/, '');
-    // The gender condition already states a male or female form.
-    if (!identifier || identifier === 'male' || identifier === 'female') return undefined;
-    return FORM_NAMES[identifier] ?? (names[formId] as LocalizedText | undefined);
+    // Alcremie's Sweet and Galarian Darmanitan's battle mode are not part of the evolution.
+    const identifier = identifiers[formId]?.replace(/-([a-z]+-sweet|standard)$/, '');
+    return identifier ? { identifier, name: FORM_NAMES[identifier] ?? names[formId] } : undefined;
   };
+}
+
+function keepsForm({ requiredForm, resultingForm }: SourceMethod): boolean {
+  return requiredForm?.identifier === resultingForm?.identifier;
+}
+
+/** A male or female resulting form means that both genders evolve, so the gender is no condition. */
+function removeGenderForm(method: SourceMethod): SourceMethod {
+  if (method.resultingForm?.identifier !== method.conditions.gender) return method;
+  return { ...method, conditions: { ...method.conditions, gender: undefined }, resultingForm: undefined };
 }
 
 /** Removes the forms from methods that differ only in a form that carries over, such as Shellos's two seas. */
 function removeIrrelevantForms(methods: readonly SourceMethod[]): SourceMethod[] {
-  const groups = groupBy(methods, ({ conditions, gameSlug }) => JSON.stringify([conditions, gameSlug]));
+  const groups = groupBy(methods.map(removeGenderForm), ({ conditions, gameSlug }) =>
+    JSON.stringify([conditions, gameSlug]),
+  );
   return Object.values(groups).flatMap((group) =>
-    group.length > 1 && group.every((method) => method.requiredForm?.en === method.resultingForm?.en)
+    group.length > 1 && group.every(keepsForm)
       ? group.map(({ conditions, gameSlug }) => ({ conditions, gameSlug }))
       : group,
   );
 }
 
-function toEvolutionMethod({ conditions, requiredForm, resultingForm }: SourceMethod): EvolutionMethod {
-  // A form that carries over is stated once, as the requirement.
-  const newForm = resultingForm?.en === requiredForm?.en ? undefined : resultingForm;
+function getFormName(form: Form | undefined): LocalizedText | undefined {
+  return form && requireCompleteText(form.name, `form "${form.identifier}"`);
+}
+
+function toEvolutionMethod(method: SourceMethod): EvolutionMethod {
   return {
-    ...conditions,
-    requiredForm: requiredForm && requireCompleteText(requiredForm, 'a required form'),
-    resultingForm: newForm && requireCompleteText(newForm, 'a resulting form'),
+    ...method.conditions,
+    requiredForm: getFormName(method.requiredForm),
+    // A form that carries over is stated once, as the requirement.
+    resultingForm: keepsForm(method) ? undefined : getFormName(method.resultingForm),
   };
 }
 
@@ -65,7 +84,7 @@ function mergeMethods(methods: readonly SourceMethod[]): EvolutionMethod[] {
 
 export function compileEvolutions(csvDirectory: string): EvolutionLink[] {
   const parseConditions = createConditionParser(csvDirectory);
-  const findFormName = createFormLookup(csvDirectory);
+  const findForm = createFormLookup(csvDirectory);
   const gameSlugs = readSlugs(csvDirectory, 'version_groups');
   const rows = readTable(csvDirectory, 'pokemon_evolution', [
     ...CONDITION_COLUMNS,
@@ -87,8 +106,8 @@ export function compileEvolutions(csvDirectory: string): EvolutionLink[] {
       methods: mergeMethods(
         getRow(rowsByTarget, species.id, 'pokemon_evolution').map((row) => ({
           conditions: parseConditions(row),
-          requiredForm: findFormName(row.required_pokemon_form_id),
-          resultingForm: findFormName(row.evolved_pokemon_form_id),
+          requiredForm: findForm(row.required_pokemon_form_id),
+          resultingForm: findForm(row.evolved_pokemon_form_id),
           gameSlug: row.is_default === '1' ? undefined : getRow(gameSlugs, row.version_group_id, 'version_groups'),
         })),
       ),

@@ -6,7 +6,7 @@ import { groupBy, mapLanguages, readSlugs, readTable, readTranslations, requireC
 
 /** `CREATURE_TYPES` is in PokeAPI's id order. */
 export function getTypeById(typeId: string): CreatureType {
-  return getRow<number, CreatureType>(CREATURE_TYPES, Number(typeId) - 1, 'types');
+  return getRow(CREATURE_TYPES, Number(typeId) - 1, 'types');
 }
 
 function mapTypes<Value>(getValue: (typeId: string) => Value): Record<CreatureType, Value> {

@@ -17,12 +17,12 @@ export function readTable<Column extends string>(
   requiredColumns: readonly Column[],
 ): Record<Column, string>[] {
   const filePath = path.join(csvDirectory, `${tableName}.csv`);
-  return parse<Record<Column, string>>(readFileSync(filePath), {
+  return parse<Record<string, string>>(readFileSync(filePath), {
     bom: true,
     columns: (header: string[]) => {
       const missingColumn = requiredColumns.find((column) => !header.includes(column));
       if (missingColumn) throw new Error(`${filePath} has no column "${missingColumn}".`);
-      return header as Column[];
+      return header;
     },
   });
 }
@@ -48,7 +48,8 @@ export function readTranslations<Column extends string>(
   const translations: Record<string, PartialText> = {};
   for (const row of readTable(csvDirectory, tableName, [keyColumn, textColumn, 'local_language_id'])) {
     const language = findLanguage(row.local_language_id);
-    if (language && row[textColumn]) (translations[row[keyColumn]] ??= {})[language] = row[textColumn].trim();
+    const key: string = row[keyColumn];
+    if (language && row[textColumn]) (translations[key] ??= {})[language] = row[textColumn].trim();
   }
   return translations;
 }
