@@ -1,0 +1,1 @@
+"""Source images, creature names and the decoded image cache."""

@@ -1,0 +1,1 @@
+"""Modules that run in the TensorFlow environment and do not import PyTorch."""

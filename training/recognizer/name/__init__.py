@@ -1,0 +1,1 @@
+"""The name branch: a card header locator and a character reader."""

@@ -1,0 +1,1 @@
+"""The picture branch: a MobileNetV2 classifier."""

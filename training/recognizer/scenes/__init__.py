@@ -1,0 +1,1 @@
+"""Synthesis of simulated camera frames."""
