@@ -88,3 +88,7 @@ test('answers 413 for an oversized body without Content-Length', async ({ server
 test('answers 413 for an oversized sign-in', async ({ server }) => {
   expect((await server.requestSession(oversizedBody)).status).toBe(413);
 });
+
+test('closes the connection after an oversized body, whose rest it does not read', async ({ device }) => {
+  expect((await device.requestPush(oversizedBody)).headers.get('Connection')).toBe('close');
+});

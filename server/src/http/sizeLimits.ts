@@ -8,7 +8,9 @@ export const MAX_RECORD_COUNT = 10_000;
 
 export const limitBodySize: MiddlewareHandler<AppEnv> = bodyLimit({
   maxSize: MAX_BODY_BYTES,
-  onError: () => {
+  onError: (context) => {
+    // The rest of the body stays unread, so the client must not reuse the connection.
+    context.header('Connection', 'close');
     throw new HTTPException(413, { message: `The request body exceeds ${MAX_BODY_BYTES} bytes` });
   },
 });
