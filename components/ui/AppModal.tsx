@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+interface AppModalProps {
+  accessibilityLabel: string;
+  /** Also called by Android's back button. */
+  onClose: () => void;
+  onShow?: () => void;
+  children: ReactNode;
+}
+
+/** A transparent, edge-to-edge modal that follows rotation. It is shown while mounted. */
+export function AppModal({ accessibilityLabel, onClose, onShow, children }: AppModalProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      accessibilityLabel={accessibilityLabel}
+      onRequestClose={onClose}
+      onShow={onShow}
+    >
+      {children}
+    </Modal>
+  );
+}
