@@ -1,0 +1,12 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDeviceLayout } from '@/hooks/useDeviceLayout';
+import { spacing } from '@/theme/metrics';
+
+/** The number of columns of at least `minCellWidth` that fit a sheet. Across a vertical fold it is even, so that a gutter lies on the fold. */
+export function useGridColumnCount(minCellWidth: number): number {
+  const { width, isFolded, isSideBySide } = useDeviceLayout();
+  const insets = useSafeAreaInsets();
+  const columnCount = Math.max(1, Math.floor((width - insets.left - insets.right - spacing.edge) / minCellWidth));
+  return isFolded && isSideBySide ? Math.max(2, columnCount - (columnCount % 2)) : columnCount;
+}

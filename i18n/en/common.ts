@@ -1,0 +1,16 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Try again',
+  locked: '{{label}}, needs Plus',
+  needsConnection: 'Needs a connection',
+  saveFailed: 'That change could not be saved. Check your free space and try again.',
+  notFoundTitle: 'Nothing in this tall grass',
+  notFoundMessage: 'That link does not lead to any screen.',
+  openDex: 'Open the Dex',
+  crashTitle: 'The Dex tripped over',
+  crashMessage: 'Something went wrong on this screen. Your saved data is safe.',
+  storageErrorTitle: 'Your data did not open',
+  storageErrorMessage: 'Nothing was deleted. Check that your phone has free space, then try again.',
+};

@@ -1,0 +1,24 @@
+import { persistedEntitlement } from '@/redux/entitlement/persisted';
+import { persistedSettings } from '@/redux/settings/persisted';
+import type { AppStore } from '@/redux/store';
+
+const PERSISTED_VALUES = [persistedSettings, persistedEntitlement];
+
+const loadsByStore = new WeakMap<AppStore, Promise<void>>();
+
+async function loadAll(store: AppStore): Promise<void> {
+  await Promise.all(PERSISTED_VALUES.map(({ load }) => load(store)));
+  PERSISTED_VALUES.forEach(({ startSaving }) => startSaving(store));
+}
+
+/** Loads all user data into `store` once. After a rejection nothing is being saved, and the next call loads again. */
+export function loadStoredState(store: AppStore): Promise<void> {
+  const load =
+    loadsByStore.get(store) ??
+    loadAll(store).catch((error: unknown) => {
+      loadsByStore.delete(store);
+      throw error;
+    });
+  loadsByStore.set(store, load);
+  return load;
+}
