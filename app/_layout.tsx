@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/components/AppRoot/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/components/ErrorScreen/CrashScreen';

@@ -1,0 +1,1 @@
+export { LidScreen as default } from '@/components/LidScreen/LidScreen';

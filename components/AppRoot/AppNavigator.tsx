@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useEntitlementUpdates } from '@/hooks/usePlus';
+
+/** The screens, and the app-wide subscriptions that need stored data to be loaded. */
+export function AppNavigator(): ReactElement {
+  useEntitlementUpdates();
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  return (
+    // A full-screen back gesture would compete with swiping between entries and tabs.
+    <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
+      <Stack.Screen name="index" options={{ animation: 'none' }} />
+      {/* The lid's own flip reveals the Dex, so it slides in only when a list opens it. */}
+      <Stack.Screen
+        name="dex"
+        options={({ route }) =>
+          route.params && 'from' in route.params ? {} : { animation: 'none', gestureEnabled: false }
+        }
+      />
+    </Stack>
+  );
+}

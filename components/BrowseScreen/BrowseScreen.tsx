@@ -1,0 +1,47 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { filterCreatures, NO_FILTERS, type BrowseFilters } from '@/catalog/browse';
+import { BrowseGrid } from '@/components/BrowseScreen/BrowseGrid';
+import { FilterBar } from '@/components/BrowseScreen/FilterBar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SearchSheetScreen } from '@/components/ui/SearchSheetScreen';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
+
+export function BrowseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const listedFilters = useDeferredValue(filters);
+  const creatures = useMemo(() => filterCreatures(listedFilters), [listedFilters]);
+
+  function handleFiltersChange(changes: Partial<BrowseFilters>): void {
+    setFilters({ ...filters, ...changes });
+  }
+
+  const field = (
+    <SearchField
+      label={t('search.placeholder')}
+      value={filters.query}
+      onChangeText={(query) => handleFiltersChange({ query })}
+    />
+  );
+
+  return (
+    <SearchSheetScreen title={t('menu.browse')} searchField={field}>
+      <FilterBar filters={filters} resultCount={creatures.length} onChange={handleFiltersChange} />
+      {creatures.length > 0 ? (
+        <BrowseGrid creatures={creatures} />
+      ) : (
+        <SheetScrollView>
+          <EmptyState
+            picture="magnify-close"
+            title={t('search.noMatchTitle')}
+            message={t('browse.emptyMessage')}
+            action={{ text: t('browse.clearFilters'), onPress: () => setFilters(NO_FILTERS) }}
+          />
+        </SheetScrollView>
+      )}
+    </SearchSheetScreen>
+  );
+}

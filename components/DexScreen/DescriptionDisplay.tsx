@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getEntryText } from '@/catalog/entryText';
+import { getOriginText } from '@/catalog/names';
+import { Description } from '@/components/DexScreen/Description';
+import { AppText } from '@/components/ui/AppText';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { Icon } from '@/components/ui/Icon';
+import { useCurrentCreature, useLanguage } from '@/hooks/useSettings';
+import { displayColors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+const FOOTER_HIT_SLOP = { top: 10, bottom: 6 };
+
+function openDataScreen(): void {
+  router.navigate('/data');
+}
+
+/** The content of the green display: the entry text above its origin. Both open the data screen. */
+export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const creature = useCurrentCreature();
+  const originText = getOriginText(creature, language);
+  return (
+    <>
+      <Description
+        key={`${creature.id}:${language}`}
+        text={getEntryText(creature.id, language)}
+        language={language}
+        isLarge={isLarge}
+        onPress={openDataScreen}
+      />
+      <HapticPressable
+        accessibilityLabel={`${originText}. ${t('dex.data')}`}
+        hitSlop={FOOTER_HIT_SLOP}
+        onPress={openDataScreen}
+        style={styles.footer}
+      >
+        <AppText variant="displayCaption" color={displayColors.accent} numberOfLines={2} style={styles.origin}>
+          {originText}
+        </AppText>
+        <AppText variant="displayCaption" color={displayColors.accent}>
+          {t('dex.data')}
+        </AppText>
+        <Icon name="chevron-right" size={16} color={displayColors.accent} />
+      </HapticPressable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: 2,
+  },
+  origin: { flex: 1, marginRight: spacing.sm, lineHeight: 13, letterSpacing: -0.5 },
+});

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/components/AppRoot/AppRoot';
+import { createDevServices } from '@/dev/devServices';
+import { DevPanel } from '@/dev/panel/DevPanel';
+
+const services = createDevServices();
+
+// Browser tests and screenshots set the stand-ins through this handle.
+Object.assign(globalThis, { devServices: services });
+
+registerRootComponent(() => (
+  <>
+    <AppRoot services={services} />
+    <DevPanel services={services} />
+  </>
+));

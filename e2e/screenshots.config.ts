@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { browserConfig } from './support/browserConfig';
+
+export default defineConfig({ ...browserConfig, testDir: 'screenshots', testMatch: '*.ts', workers: 1 });

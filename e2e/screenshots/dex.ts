@@ -1,0 +1,48 @@
+import { configureFold, getButton } from '../support/app';
+import { defineScreenshot } from '../support/screenshots';
+
+async function searchFor(page, query) {
+  await getButton(page, 'Search by name').click();
+  await page.getByRole('textbox').fill(query);
+}
+
+defineScreenshot('lid', { url: '/' });
+defineScreenshot('lid-cutout', {
+  url: '/',
+  devices: ['small', 'phone'],
+  prepare: (page) => configureFold(page, { cutoutPosition: 'centre' }),
+});
+defineScreenshot('dex', { url: '/dex?id=6' });
+defineScreenshot('dex-italian-yellow-large-text', {
+  url: '/dex?id=740',
+  settings: { lang: 'it', caseColor: 'yellow', units: 'imperial' },
+  hasPlus: true,
+  fontScale: 1.3,
+});
+defineScreenshot('dex-spanish-black', {
+  url: '/dex?id=1020&from=list',
+  settings: { lang: 'es', caseColor: 'black' },
+  hasPlus: true,
+});
+defineScreenshot('dex-invalid-number', {
+  url: '/dex?id=9999',
+  devices: ['small'],
+  settings: { caseColor: 'silver' },
+  hasPlus: true,
+});
+defineScreenshot('menu', { url: '/dex?id=6', prepare: (page) => getButton(page, 'Menu').click() });
+defineScreenshot('search-prompt', { url: '/dex', prepare: (page) => searchFor(page, '') });
+defineScreenshot('search-results', { url: '/dex', prepare: (page) => searchFor(page, 'char') });
+defineScreenshot('search-no-match', { url: '/dex', devices: ['small'], prepare: (page) => searchFor(page, 'qqqqqqq') });
+defineScreenshot('not-found', { url: '/nowhere' });
+defineScreenshot('browse', { url: '/browse' });
+defineScreenshot('browse-type-filter', {
+  url: '/browse',
+  devices: ['small', 'landscape'],
+  prepare: (page) => getButton(page, 'Type').click(),
+});
+defineScreenshot('browse-no-match', {
+  url: '/browse',
+  devices: ['small', 'landscape'],
+  prepare: (page) => page.getByRole('textbox').fill('qqqqqqq'),
+});
