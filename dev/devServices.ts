@@ -3,13 +3,17 @@ import { Platform } from 'react-native';
 import { createDevBilling } from '@/dev/billing/devBilling';
 import type { FakeBilling } from '@/dev/billing/fakeBilling';
 import { createSimulatedFoldSensor, type SimulatedFoldSensor } from '@/dev/fold/simulatedFoldSensor';
+import { createBlankFrameSource, createCanvasFrameSource } from '@/dev/scan/devFrameSources';
+import { createDevRecognizer, type DevRecognizer } from '@/dev/scan/devRecognizer';
 import { createDevSpeaker, type DevSpeaker } from '@/dev/speech/devSpeaker';
+import { createDeviceDatabase } from '@/services/deviceDatabase';
 import { createDeviceScreenReader } from '@/services/screenReader';
 import type { Services } from '@/services/services';
 
 export interface DevServices extends Services {
   billing: FakeBilling;
   foldSensor: SimulatedFoldSensor;
+  recognizer: DevRecognizer;
   speaker: DevSpeaker;
 }
 
@@ -18,7 +22,10 @@ const isBrowser = Platform.OS === 'web';
 export function createDevServices(): DevServices {
   return {
     billing: createDevBilling(),
+    database: createDeviceDatabase(),
     foldSensor: createSimulatedFoldSensor(),
+    frameSource: isBrowser ? createCanvasFrameSource() : createBlankFrameSource(),
+    recognizer: createDevRecognizer(null),
     // A browser cannot detect a screen reader, and react-native-web always reports one.
     screenReader: isBrowser ? { isEnabled: () => false } : createDeviceScreenReader(),
     speaker: createDevSpeaker(),

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { collectionSlice } from '@/redux/collection/slice';
 import { dexSlice } from '@/redux/dex/slice';
 import { entitlementSlice } from '@/redux/entitlement/slice';
 import { foldSlice } from '@/redux/fold/slice';
@@ -14,7 +15,14 @@ import { settingsSlice } from '@/redux/settings/slice';
 import { storefrontSlice } from '@/redux/storefront/slice';
 import type { Services } from '@/services/services';
 
-const rootReducer = combineSlices(dexSlice, entitlementSlice, foldSlice, settingsSlice, storefrontSlice);
+const rootReducer = combineSlices(
+  collectionSlice,
+  dexSlice,
+  entitlementSlice,
+  foldSlice,
+  settingsSlice,
+  storefrontSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -1,3 +1,7 @@
+import modelAssetId from '@/assets/models/recognizer.tflite';
+import { createCameraFrameSource } from '@/services/cameraFrameSource';
+import { createDeviceRecognizer } from '@/services/deviceRecognizer';
+import { createDeviceDatabase } from '@/services/deviceDatabase';
 import { createDeviceSpeaker } from '@/services/deviceSpeaker';
 import { createNativeFoldSensor } from '@/services/nativeFoldSensor';
 import { createDeviceScreenReader } from '@/services/screenReader';
@@ -8,7 +12,10 @@ import { createStoreBilling } from '@/services/storeBilling';
 export function createProductionServices(): Services {
   return {
     billing: createStoreBilling(),
+    database: createDeviceDatabase(),
     foldSensor: createNativeFoldSensor(),
+    frameSource: createCameraFrameSource(),
+    recognizer: createDeviceRecognizer(modelAssetId),
     screenReader: createDeviceScreenReader(),
     speaker: createDeviceSpeaker(),
   };

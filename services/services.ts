@@ -1,12 +1,18 @@
+import type { UserDatabase } from '@/db/userDatabase';
 import type { Billing } from '@/services/billing';
 import type { FoldSensor } from '@/services/foldSensor';
+import type { FrameSource } from '@/services/frameSource';
+import type { Recognizer } from '@/services/recognizer';
 import type { ScreenReader } from '@/services/screenReader';
 import type { Speaker } from '@/services/speaker';
 
 /** Every device capability that the app uses. The entry point decides which implementations it gets. */
 export interface Services {
   billing: Billing;
+  database: UserDatabase;
   foldSensor: FoldSensor;
+  frameSource: FrameSource;
+  recognizer: Recognizer;
   screenReader: ScreenReader;
   speaker: Speaker;
 }

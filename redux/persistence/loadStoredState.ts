@@ -1,3 +1,4 @@
+import { loadCollection } from '@/redux/collection/storage';
 import { persistedEntitlement } from '@/redux/entitlement/persisted';
 import { persistedSettings } from '@/redux/settings/persisted';
 import type { AppStore } from '@/redux/store';
@@ -7,7 +8,7 @@ const PERSISTED_VALUES = [persistedSettings, persistedEntitlement];
 const loadsByStore = new WeakMap<AppStore, Promise<void>>();
 
 async function loadAll(store: AppStore): Promise<void> {
-  await Promise.all(PERSISTED_VALUES.map(({ load }) => load(store)));
+  await Promise.all([store.dispatch(loadCollection()), ...PERSISTED_VALUES.map(({ load }) => load(store))]);
   PERSISTED_VALUES.forEach(({ startSaving }) => startSaving(store));
 }
 
