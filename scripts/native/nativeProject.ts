@@ -3,26 +3,26 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, symlinkSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const REPOSITORY_ROOT = join(__dirname, '../..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'plugins', 'modules', 'assets/images', 'assets/locales'];
 
 export type NativePlatform = 'android' | 'ios';
 
-const expoModulesSchema = z.object({
-  modules: z.array(
-    z.object({ packageName: z.string(), projects: z.array(z.object({ sourceDir: z.string() })).default([]) }),
-  ),
-  configuration: z.object({ buildFromSource: z.array(z.string()).default([]) }).default({ buildFromSource: [] }),
+const expoModuleSchema = v.object({
+  packageName: v.string(),
+  projects: v.optional(v.array(v.object({ sourceDir: v.string() })), []),
+});
+const expoModulesSchema = v.object({
+  modules: v.array(expoModuleSchema),
+  configuration: v.optional(v.object({ buildFromSource: v.optional(v.array(v.string()), []) }), {}),
 });
 
-const reactNativeLibrariesSchema = z.object({
-  dependencies: z.record(
-    z.string(),
-    z.object({ platforms: z.record(z.string(), z.object({ sourceDir: z.string().optional() }).nullable()) }),
-  ),
+const librarySchema = v.object({
+  platforms: v.record(v.string(), v.nullable(v.object({ sourceDir: v.optional(v.string()) }))),
 });
+const librariesSchema = v.object({ dependencies: v.record(v.string(), librarySchema) });
 
 export interface Autolinking {
   packageNames: string[];
@@ -55,8 +55,8 @@ export function resolveAutolinking(projectDirectory: string, platform: NativePla
   const runAutolinking = (command: string, platformName: string): unknown =>
     JSON.parse(runTool(projectDirectory, ['expo-modules-autolinking', command, '--platform', platformName, '--json']));
 
-  const expo = expoModulesSchema.parse(runAutolinking('resolve', platform === 'ios' ? 'apple' : platform));
-  const { dependencies } = reactNativeLibrariesSchema.parse(runAutolinking('react-native-config', platform));
+  const expo = v.parse(expoModulesSchema, runAutolinking('resolve', platform === 'ios' ? 'apple' : platform));
+  const { dependencies } = v.parse(librariesSchema, runAutolinking('react-native-config', platform));
   const libraries = Object.entries(dependencies).filter(([, { platforms }]) => platforms[platform]);
   return {
     packageNames: [...expo.modules.map(({ packageName }) => packageName), ...libraries.map(([name]) => name)],

@@ -3,9 +3,11 @@ import { loadAndCompile, Tensor } from '@litertjs/core';
 import { FRAME_CHANNEL_COUNT, FRAME_SIZE } from '@/domain/recognition';
 import type { RunModel } from '@/services/modelRecognizer';
 
-/** Compiles `source` (the file's bytes or its URL) for one WebAssembly thread. Call `loadLiteRt` first. */
-export async function compileLiteRtModel(source: Uint8Array | string): Promise<RunModel> {
-  const model = await loadAndCompile(source, { accelerator: 'wasm' });
+export { loadLiteRt } from '@litertjs/core';
+
+/** Compiles the model for one WebAssembly thread. Call `loadLiteRt` first. */
+export async function compileLiteRtModel(modelBytes: Uint8Array): Promise<RunModel> {
+  const model = await loadAndCompile(modelBytes, { accelerator: 'wasm' });
   return async (frame) => {
     const tensors = [new Tensor(frame.slice(), [1, FRAME_SIZE, FRAME_SIZE, FRAME_CHANNEL_COUNT])];
     try {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
 import { parse } from 'csv-parse/sync';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 export interface Sample {
   imagePath: string;
@@ -11,20 +11,17 @@ export interface Sample {
   domain: string;
 }
 
-const rowsSchema = z
-  .array(z.object({ path: z.string().min(1), creature_id: z.string().regex(/^\d+$/), domain: z.string().min(1) }))
-  .min(1);
+const textSchema = v.pipe(v.string(), v.nonEmpty());
+const rowSchema = v.object({ path: textSchema, creature_id: v.pipe(v.string(), v.digits()), domain: textSchema });
 
 /** Reads a CSV file with the columns `path,creature_id,domain`, whose paths are relative to the file. */
 export function readManifest(manifestPath: string): Sample[] {
-  const rows = rowsSchema.safeParse(
-    parse(readFileSync(manifestPath), { columns: true, bom: true, skip_empty_lines: true }),
-  );
+  const records: unknown = parse(readFileSync(manifestPath), { columns: true, bom: true, skip_empty_lines: true });
+  const rows = v.safeParse(v.pipe(v.array(rowSchema), v.nonEmpty()), records, { abortEarly: true });
   if (!rows.success) {
-    const firstIssue = z.prettifyError({ issues: rows.error.issues.slice(0, 1) });
-    throw new Error(`${manifestPath} needs rows with the columns path,creature_id,domain\n${firstIssue}`);
+    throw new Error(`${manifestPath} needs rows with the columns path,creature_id,domain\n${v.summarize(rows.issues)}`);
   }
-  return rows.data.map((row) => ({
+  return rows.output.map((row) => ({
     imagePath: resolve(dirname(manifestPath), row.path),
     creatureId: Number(row.creature_id),
     domain: row.domain,

@@ -2,13 +2,11 @@ import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { compileFunction } from 'node:vm';
 
-import { loadLiteRt } from '@litertjs/core';
-
-import { compileLiteRtModel } from '@/scripts/recognizer/liteRtModel';
+import { compileLiteRtModel, loadLiteRt } from '@/scripts/recognizer/liteRtModel';
 import { createModelRecognizer } from '@/services/modelRecognizer';
 import type { Recognizer } from '@/services/recognizer';
 
-const WASM_DIRECTORY = join(dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
+export const WASM_DIRECTORY = join(dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
 
 type EmscriptenScript = (requireModule: NodeJS.Require, directory: string, path: string) => unknown;
 
