@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/components/AppRoot/AppRoot';
 import { createDevServices } from '@/dev/devServices';
 import { DevPanel } from '@/dev/panel/DevPanel';
+import { SimulatedScanBadge } from '@/dev/scan/SimulatedScanBadge';
 
 const services = createDevServices();
 
@@ -14,6 +15,7 @@ Object.assign(globalThis, { devServices: services });
 registerRootComponent(() => (
   <>
     <AppRoot services={services} />
+    <SimulatedScanBadge recognizer={services.recognizer} />
     <DevPanel services={services} />
   </>
 ));

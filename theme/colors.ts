@@ -60,6 +60,7 @@ export const shadows = {
   raised: '0 3px 6px rgba(0, 0, 0, 0.3)',
   floating: '0 8px 24px rgba(16, 19, 30, 0.3)',
   recessed: 'inset 0 3px 8px rgba(0, 0, 0, 0.5)',
+  vignette: 'inset 0 6px 36px rgba(0, 0, 0, 0.45)',
   topEdge: 'inset 0 1.5px 0 rgba(255, 255, 255, 0.5)',
   bottomEdge: '0 1.5px 0 rgba(255, 255, 255, 0.25)',
 } as const;

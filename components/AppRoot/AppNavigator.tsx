@@ -2,11 +2,13 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useFoldPosture } from '@/hooks/useFoldPosture';
 import { useEntitlementUpdates } from '@/hooks/usePlus';
 
 /** The screens, and the app-wide subscriptions that need stored data to be loaded. */
 export function AppNavigator(): ReactElement {
   useEntitlementUpdates();
+  useFoldPosture();
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
   return (
     // A full-screen back gesture would compete with swiping between entries and tabs.

@@ -1,8 +1,12 @@
+import type { Size } from '@/domain/deviceLayout';
 import { COARSE_STEP_DEGREES } from '@/domain/posture';
 import type { Fold, FoldOrientation, FoldReading, Posture, Rect } from '@/types/fold';
 
-export type SimulatedDevice = 'phone' | 'book' | 'coarseBook' | 'sensorlessBook' | 'flip';
-export type CutoutPosition = 'none' | 'centre' | 'corner';
+export const SIMULATED_DEVICES = ['phone', 'book', 'coarseBook', 'sensorlessBook', 'flip'] as const;
+export const CUTOUT_POSITIONS = ['none', 'centre', 'corner'] as const;
+
+export type SimulatedDevice = (typeof SIMULATED_DEVICES)[number];
+type CutoutPosition = (typeof CUTOUT_POSITIONS)[number];
 
 export interface SimulatorSettings {
   device: SimulatedDevice;
@@ -11,11 +15,6 @@ export interface SimulatorSettings {
   foldOrientation: FoldOrientation;
   isFoldOffCentre: boolean;
   cutoutPosition: CutoutPosition;
-}
-
-interface WindowSize {
-  width: number;
-  height: number;
 }
 
 interface DeviceProfile {
@@ -45,21 +44,21 @@ function getPlatformPosture(hingeAngle: number): Posture {
   return hingeAngle < PLATFORM_FLAT_DEGREES ? 'halfOpen' : 'flat';
 }
 
-function getFold({ foldOrientation, isFoldOffCentre }: SimulatorSettings, { width, height }: WindowSize): Fold {
+function getFold({ foldOrientation, isFoldOffCentre }: SimulatorSettings, { width, height }: Size): Fold {
   const ratio = isFoldOffCentre ? OFF_CENTRE_FOLD_RATIO : 0.5;
   return foldOrientation === 'vertical'
     ? { orientation: 'vertical', bounds: { x: Math.round(width * ratio), y: 0, width: 0, height } }
     : { orientation: 'horizontal', bounds: { x: 0, y: Math.round(height * ratio), width, height: 0 } };
 }
 
-function getCutout(position: CutoutPosition, { width }: WindowSize): Rect | null {
+function getCutout(position: CutoutPosition, { width }: Size): Rect | null {
   if (position === 'none') return null;
   const x = position === 'centre' ? (width - CUTOUT_DIAMETER) / 2 : width - CUTOUT_DIAMETER - 3 * CUTOUT_MARGIN;
   return { x, y: CUTOUT_MARGIN, width: CUTOUT_DIAMETER, height: CUTOUT_DIAMETER };
 }
 
 /** Returns what the device in `settings` would report in a window of `windowSize`. */
-export function getSimulatedReading(settings: SimulatorSettings, windowSize: WindowSize): FoldReading {
+export function getSimulatedReading(settings: SimulatorSettings, windowSize: Size): FoldReading {
   const { foldOrientation, angleStepDegrees } = DEVICE_PROFILES[settings.device];
   const cutout = getCutout(settings.cutoutPosition, windowSize);
   if (foldOrientation === null) return { fold: null, cutout, hingeAngle: null, platformPosture: null };

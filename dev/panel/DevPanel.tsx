@@ -3,6 +3,8 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BillingSection } from '@/dev/billing/BillingSection';
 import type { DevServices } from '@/dev/devServices';
+import { FoldSection } from '@/dev/fold/FoldSection';
+import { RecognizerSection } from '@/dev/scan/RecognizerSection';
 import { SpeakerSection } from '@/dev/speech/SpeakerSection';
 import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -22,6 +24,8 @@ export function DevPanel({ services }: { services: DevServices }): ReactElement 
       />
       {isOpen && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
+          <FoldSection foldSensor={services.foldSensor} />
+          <RecognizerSection recognizer={services.recognizer} />
           <BillingSection billing={services.billing} />
           <SpeakerSection speaker={services.speaker} />
         </ScrollView>

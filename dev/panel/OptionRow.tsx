@@ -9,6 +9,7 @@ import { spacing } from '@/theme/metrics';
 interface OptionRowProps<Option> {
   label: string;
   options: readonly Option[];
+  getOptionLabel?: (option: Option) => string;
   selectedOption: Option | null;
   onSelect: (option: Option) => void;
 }
@@ -16,6 +17,7 @@ interface OptionRowProps<Option> {
 export function OptionRow<Option extends string | number>({
   label,
   options,
+  getOptionLabel = String,
   selectedOption,
   onSelect,
 }: OptionRowProps<Option>): ReactElement {
@@ -28,7 +30,7 @@ export function OptionRow<Option extends string | number>({
         {options.map((option) => (
           <FilterChip
             key={option}
-            label={String(option)}
+            label={getOptionLabel(option)}
             fillColor={colors.border}
             isSelected={option === selectedOption}
             onPress={() => onSelect(option)}

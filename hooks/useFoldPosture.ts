@@ -1,0 +1,60 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+
+import { getPathnameForPosture, UNFOLD_HOLD_MS, type PosturePathname } from '@/domain/postureNavigation';
+import { useAppStore } from '@/hooks/useAppStore';
+import { navigateBack } from '@/hooks/useNavigationActions';
+import { useServices } from '@/hooks/useServices';
+import { applyFoldReading, selectPosture } from '@/redux/fold/slice';
+import type { Posture } from '@/types/fold';
+
+function navigateBetween(pathname: string, nextPathname: PosturePathname): void {
+  if (nextPathname === '/') router.dismissTo('/');
+  else if (pathname === '/data') navigateBack();
+  else router.navigate(nextPathname);
+}
+
+/** Feeds the fold slice from the sensor, and moves between the lid, the Dex and the data screen as the posture changes. */
+export function useFoldPosture(): void {
+  const store = useAppStore();
+  const { foldSensor } = useServices();
+  const pathname = usePathname();
+  // Runs ahead of `pathname` after a posture change, because the next reading can arrive before the router renders.
+  const expectedPathname = useRef(pathname);
+
+  useEffect(() => {
+    expectedPathname.current = pathname;
+  }, [pathname]);
+
+  useLayoutEffect(() => {
+    let holdTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function followPosture(previous: Posture, posture: Posture): void {
+      const nextPathname = getPathnameForPosture(previous, posture, expectedPathname.current);
+      if (nextPathname === null) return;
+      navigateBetween(expectedPathname.current, nextPathname);
+      expectedPathname.current = nextPathname;
+    }
+
+    // The posture at launch is not a change: the app stays on the lid, or on the screen that a link opened.
+    store.dispatch(applyFoldReading(foldSensor.getReading()));
+
+    const unsubscribe = foldSensor.subscribe((reading) => {
+      const previous = selectPosture(store.getState());
+      store.dispatch(applyFoldReading(reading));
+      const posture = selectPosture(store.getState());
+      if (posture === previous) return;
+
+      clearTimeout(holdTimer);
+      followPosture(previous, posture);
+      if (previous === 'closed' && posture === 'halfOpen') {
+        holdTimer = setTimeout(() => followPosture('flat', 'halfOpen'), UNFOLD_HOLD_MS);
+      }
+    });
+
+    return () => {
+      unsubscribe();
+      clearTimeout(holdTimer);
+    };
+  }, [foldSensor, store]);
+}
