@@ -37,8 +37,7 @@ const MIGRATIONS = [
    CREATE TABLE syncState (
      id INTEGER PRIMARY KEY CHECK (id = 1),
      accountId TEXT,
-     cursor TEXT,
-     lastSyncedAt TEXT
+     cursor TEXT
    ) STRICT;
    INSERT INTO syncState (id) VALUES (1);`,
 ];

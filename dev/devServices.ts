@@ -6,15 +6,19 @@ import { createSimulatedFoldSensor, type SimulatedFoldSensor } from '@/dev/fold/
 import { createBlankFrameSource, createCanvasFrameSource } from '@/dev/scan/devFrameSources';
 import { createDevRecognizer, type DevRecognizer } from '@/dev/scan/devRecognizer';
 import { createDevSpeaker, type DevSpeaker } from '@/dev/speech/devSpeaker';
+import { createDevSyncApi, type DevSyncApi } from '@/dev/sync/devSyncApi';
+import { createMemoryTokenStore } from '@/dev/sync/memoryTokenStore';
 import { createDeviceDatabase } from '@/services/deviceDatabase';
 import { createDeviceScreenReader } from '@/services/screenReader';
 import type { Services } from '@/services/services';
+import { createSecureTokenStore } from '@/services/tokenStore';
 
 export interface DevServices extends Services {
   billing: FakeBilling;
   foldSensor: SimulatedFoldSensor;
   recognizer: DevRecognizer;
   speaker: DevSpeaker;
+  syncApi: DevSyncApi;
 }
 
 const isBrowser = Platform.OS === 'web';
@@ -29,5 +33,7 @@ export function createDevServices(): DevServices {
     // A browser cannot detect a screen reader, and react-native-web always reports one.
     screenReader: isBrowser ? { isEnabled: () => false } : createDeviceScreenReader(),
     speaker: createDevSpeaker(),
+    syncApi: createDevSyncApi(),
+    tokenStore: isBrowser ? createMemoryTokenStore() : createSecureTokenStore(),
   };
 }

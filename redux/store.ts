@@ -13,6 +13,7 @@ import { entitlementSlice } from '@/redux/entitlement/slice';
 import { foldSlice } from '@/redux/fold/slice';
 import { settingsSlice } from '@/redux/settings/slice';
 import { storefrontSlice } from '@/redux/storefront/slice';
+import { syncSlice } from '@/redux/sync/slice';
 import type { Services } from '@/services/services';
 
 const rootReducer = combineSlices(
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   foldSlice,
   settingsSlice,
   storefrontSlice,
+  syncSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,4 +1,7 @@
+import { create } from 'axios';
+
 import modelAssetId from '@/assets/models/recognizer.tflite';
+import { createSyncClient } from '@/axios/syncClient';
 import { createCameraFrameSource } from '@/services/cameraFrameSource';
 import { createDeviceRecognizer } from '@/services/deviceRecognizer';
 import { createDeviceDatabase } from '@/services/deviceDatabase';
@@ -7,6 +10,7 @@ import { createNativeFoldSensor } from '@/services/nativeFoldSensor';
 import { createDeviceScreenReader } from '@/services/screenReader';
 import type { Services } from '@/services/services';
 import { createStoreBilling } from '@/services/storeBilling';
+import { createSecureTokenStore } from '@/services/tokenStore';
 
 /** Imports the app's own native modules, so only the production entry may import this file. */
 export function createProductionServices(): Services {
@@ -18,5 +22,7 @@ export function createProductionServices(): Services {
     recognizer: createDeviceRecognizer(modelAssetId),
     screenReader: createDeviceScreenReader(),
     speaker: createDeviceSpeaker(),
+    syncApi: createSyncClient(create({ baseURL: process.env.EXPO_PUBLIC_API_URL })),
+    tokenStore: createSecureTokenStore(),
   };
 }

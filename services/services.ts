@@ -5,6 +5,8 @@ import type { FrameSource } from '@/services/frameSource';
 import type { Recognizer } from '@/services/recognizer';
 import type { ScreenReader } from '@/services/screenReader';
 import type { Speaker } from '@/services/speaker';
+import type { SyncApi } from '@/services/syncApi';
+import type { TokenStore } from '@/services/tokenStore';
 
 /** Every device capability that the app uses. The entry point decides which implementations it gets. */
 export interface Services {
@@ -15,4 +17,6 @@ export interface Services {
   recognizer: Recognizer;
   screenReader: ScreenReader;
   speaker: Speaker;
+  syncApi: SyncApi;
+  tokenStore: TokenStore;
 }

@@ -4,11 +4,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useFoldPosture } from '@/hooks/useFoldPosture';
 import { useEntitlementUpdates } from '@/hooks/usePlus';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
 /** The screens, and the app-wide subscriptions that need stored data to be loaded. */
 export function AppNavigator(): ReactElement {
   useEntitlementUpdates();
   useFoldPosture();
+  useSyncTriggers();
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
   return (
     // A full-screen back gesture would compete with swiping between entries and tabs.

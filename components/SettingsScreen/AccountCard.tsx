@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SyncRow } from '@/components/SettingsScreen/SyncRow';
 import { TipSheet } from '@/components/SettingsScreen/TipSheet';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,6 +19,7 @@ export function AccountCard(): ReactElement {
   const [isTipSheetOpen, setIsTipSheetOpen] = useState(false);
   return (
     <Card style={styles.card}>
+      <SyncRow />
       <ListRow icon="star" title={t(hasPlus ? 'plus.ownedTitle' : 'plus.unlock')} onPress={openPlusScreen} />
       <ListRow icon="restore" title={t('plus.restore')} onPress={() => void dispatch(restorePurchase())} />
       <ListRow icon="hand-heart" title={t('plus.tip')} onPress={() => setIsTipSheetOpen(true)} />

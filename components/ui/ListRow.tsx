@@ -13,13 +13,15 @@ interface ListRowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
+  /** Replaces the title and subtitle as the label of a pressable row. */
+  accessibilityLabel?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
 /** One row of a card: an icon, a title and an optional action. */
-export function ListRow({ icon, title, subtitle, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({ icon, title, subtitle, accessibilityLabel, trailing, onPress }: ListRowProps): ReactElement {
   const content = (
     <>
       <IconDisc name={icon} size={34} />
@@ -37,7 +39,7 @@ export function ListRow({ icon, title, subtitle, trailing, onPress }: ListRowPro
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <HapticPressable
-      accessibilityLabel={subtitle === undefined ? title : `${title}, ${subtitle}`}
+      accessibilityLabel={accessibilityLabel ?? (subtitle === undefined ? title : `${title}, ${subtitle}`)}
       onPress={onPress}
       style={styles.row}
     >

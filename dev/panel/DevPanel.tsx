@@ -6,6 +6,7 @@ import type { DevServices } from '@/dev/devServices';
 import { FoldSection } from '@/dev/fold/FoldSection';
 import { RecognizerSection } from '@/dev/scan/RecognizerSection';
 import { SpeakerSection } from '@/dev/speech/SpeakerSection';
+import { SyncSection } from '@/dev/sync/SyncSection';
 import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -27,6 +28,7 @@ export function DevPanel({ services }: { services: DevServices }): ReactElement 
           <FoldSection foldSensor={services.foldSensor} />
           <RecognizerSection recognizer={services.recognizer} />
           <BillingSection billing={services.billing} />
+          <SyncSection syncApi={services.syncApi} />
           <SpeakerSection speaker={services.speaker} />
         </ScrollView>
       )}

@@ -2,8 +2,9 @@ import { loadCollection } from '@/redux/collection/storage';
 import { persistedEntitlement } from '@/redux/entitlement/persisted';
 import { persistedSettings } from '@/redux/settings/persisted';
 import type { AppStore } from '@/redux/store';
+import { persistedSyncAccount } from '@/redux/sync/persisted';
 
-const PERSISTED_VALUES = [persistedSettings, persistedEntitlement];
+const PERSISTED_VALUES = [persistedSettings, persistedEntitlement, persistedSyncAccount];
 
 const loadsByStore = new WeakMap<AppStore, Promise<void>>();
 

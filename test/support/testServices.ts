@@ -1,7 +1,10 @@
+import { createSyncClient } from '@/axios/syncClient';
 import { createFakeBilling } from '@/dev/billing/fakeBilling';
 import { createSimulatedFoldSensor } from '@/dev/fold/simulatedFoldSensor';
 import { createBlankFrameSource } from '@/dev/scan/devFrameSources';
 import { createFakeSpeaker } from '@/dev/speech/fakeSpeaker';
+import { createMemoryServer } from '@/dev/sync/memoryServer';
+import { createMemoryTokenStore } from '@/dev/sync/memoryTokenStore';
 import { createTestDatabase } from '@/test/support/testDatabase';
 import { createFakeRecognizer } from '@/test/support/fakeRecognizer';
 
@@ -15,5 +18,7 @@ export async function createTestServices({ hasPlus = false } = {}) {
     recognizer: createFakeRecognizer(),
     screenReader: { isEnabled: () => false },
     speaker: createFakeSpeaker(),
+    syncApi: createSyncClient(createMemoryServer().http),
+    tokenStore: createMemoryTokenStore(),
   };
 }
