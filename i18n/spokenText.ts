@@ -1,5 +1,6 @@
 import { getFixedT } from 'i18next';
 
+import { NAME_MASK } from '@/domain/clueMask';
 import { convertWeight, formatNumber, getFeetAndInches } from '@/domain/units';
 import type { Language } from '@/types/creature';
 import type { UnitSystem } from '@/types/settings';
@@ -8,6 +9,7 @@ import type { UnitSystem } from '@/types/settings';
 export function getSpokenText(text: string, language: Language): string {
   const t = getFixedT(language);
   return text
+    .replaceAll(NAME_MASK, t('games.maskedName'))
     .replaceAll('♀', ` ${t('speech.female')}`)
     .replaceAll('♂', ` ${t('speech.male')}`)
     .replaceAll('−', `${t('speech.minus')} `)

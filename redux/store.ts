@@ -7,20 +7,24 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { cluesSlice } from '@/redux/clues/slice';
 import { collectionSlice } from '@/redux/collection/slice';
 import { dexSlice } from '@/redux/dex/slice';
 import { entitlementSlice } from '@/redux/entitlement/slice';
 import { foldSlice } from '@/redux/fold/slice';
+import { quizSlice } from '@/redux/quiz/slice';
 import { settingsSlice } from '@/redux/settings/slice';
 import { storefrontSlice } from '@/redux/storefront/slice';
 import { syncSlice } from '@/redux/sync/slice';
 import type { Services } from '@/services/services';
 
 const rootReducer = combineSlices(
+  cluesSlice,
   collectionSlice,
   dexSlice,
   entitlementSlice,
   foldSlice,
+  quizSlice,
   settingsSlice,
   storefrontSlice,
   syncSlice,

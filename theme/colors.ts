@@ -55,6 +55,8 @@ export const indicatorColors = ['#FF5A66', '#FFD23C', '#45D674'] as const;
 
 export const bezelColors = { top: '#FFFFFF', bottom: '#DCE0EA', grille: '#7C849A' } as const;
 
+export const gameColors = { silhouetteRays: '#5CB9FF', hiddenEntry: '#8F96FA', record: '#FFD23C' } as const;
+
 export const shadows = {
   card: '0 2px 8px rgba(27, 32, 48, 0.07)',
   raised: '0 3px 6px rgba(0, 0, 0, 0.3)',

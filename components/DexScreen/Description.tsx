@@ -14,6 +14,8 @@ interface DescriptionProps {
   text: string;
   language: Language;
   isLarge: boolean;
+  accessibilityLabel?: string;
+  accessibilityHint?: string;
   onPress: () => void;
 }
 
@@ -26,7 +28,14 @@ function getWordStatus(wordIndex: number, spokenIndex: number | null): WordStatu
 }
 
 /** The entry text, which highlights the word being spoken and scrolls to it. */
-export function Description({ text, language, isLarge, onPress }: DescriptionProps): ReactElement {
+export function Description({
+  text,
+  language,
+  isLarge,
+  accessibilityLabel = text,
+  accessibilityHint,
+  onPress,
+}: DescriptionProps): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -42,8 +51,8 @@ export function Description({ text, language, isLarge, onPress }: DescriptionPro
     <ScrollView ref={scrollRef} indicatorStyle="white" persistentScrollbar contentContainerStyle={styles.content}>
       <HapticPressable
         testID="description"
-        accessibilityLabel={text}
-        accessibilityHint={t('dex.dataHint')}
+        accessibilityLabel={accessibilityLabel}
+        accessibilityHint={accessibilityHint ?? t('dex.dataHint')}
         onPress={onPress}
         style={styles.words}
       >

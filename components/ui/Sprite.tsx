@@ -15,15 +15,22 @@ interface SpriteProps {
   size: number;
   /** Draws the sprite as a solid silhouette. */
   tintColor?: string;
+  /** Replaces the default, which identifies the creature. */
+  testID?: string;
 }
 
 /** Decorative: the name beside it is the label. A build without this sprite shows the type's emblem. */
-export const Sprite = memo(function Sprite({ creatureId, size, tintColor }: SpriteProps): ReactElement {
+export const Sprite = memo(function Sprite({
+  creatureId,
+  size,
+  tintColor,
+  testID = `sprite-${creatureId}`,
+}: SpriteProps): ReactElement {
   const asset = getSpriteAsset(creatureId);
   if (asset === undefined) {
     const { color, icon } = typeStyles[getCreature(creatureId).types[0]];
     return (
-      <View testID={`sprite-${creatureId}`} style={[styles.placeholder, { width: size, height: size }]}>
+      <View testID={testID} style={[styles.placeholder, { width: size, height: size }]}>
         <View style={[styles.emblem, { backgroundColor: tintColor ?? color, borderWidth: Math.max(2, size * 0.03) }]}>
           <Icon name={icon} size={size * 0.42} />
         </View>
@@ -32,7 +39,7 @@ export const Sprite = memo(function Sprite({ creatureId, size, tintColor }: Spri
   }
   return (
     <Image
-      testID={`sprite-${creatureId}`}
+      testID={testID}
       source={asset}
       recyclingKey={String(creatureId)}
       tintColor={tintColor}

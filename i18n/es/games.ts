@@ -1,3 +1,35 @@
 import type { games as english } from '@/i18n/en/games';
 
-export const games: typeof english = {};
+export const games: typeof english = {
+  best: 'Récord',
+  openEntry: 'Ver ficha',
+  answer: '¡Es {{name}}!',
+  verdicts: { correct: '¡Correcto!', record: '¡Nuevo récord!', wrong: 'Esta vez no', gaveUp: 'Misterio resuelto' },
+
+  streak: 'Racha',
+  silhouette: 'Una silueta misteriosa',
+  readChoices: 'Leer los nombres',
+  nextQuestion: 'Siguiente',
+  correctChoice: '{{name}}, respuesta correcta',
+  wrongChoice: '{{name}}, respuesta incorrecta',
+  regionLabel: 'Región: {{region}}',
+  regionDeferred: 'Responde a esta para seguir con tu racha. Después cambia la región.',
+
+  hiddenEntry: 'Una ficha oculta',
+  worth: 'Vale',
+  score: 'Puntos',
+  clueKinds: { entry: 'Descripción', height: 'Altura', weight: 'Peso', type: 'Tipo' },
+  clueLabel: 'Pista {{number}}, {{kind}}: {{value}}',
+  clueHidden: 'aún oculta',
+  cluePrompt: 'Toca el altavoz para oír la primera pista. Con menos pistas ganas más.',
+  maskedName: 'bip',
+  firstClue: 'Primera pista',
+  nextClue: 'Otra pista',
+  repeatClues: 'Repetir',
+  repeatHint: 'Vuelve a leer las pistas',
+  guess: 'Tu respuesta',
+  wrongGuess: 'No es {{name}}.',
+  repeatedGuess: 'Ya has probado con {{name}}.',
+  giveUp: 'Me rindo',
+  playAgain: 'Otra vez',
+};

@@ -1,3 +1,35 @@
 import type { games as english } from '@/i18n/en/games';
 
-export const games: typeof english = {};
+export const games: typeof english = {
+  best: 'Record',
+  openEntry: 'Scheda',
+  answer: 'È {{name}}!',
+  verdicts: { correct: 'Esatto!', record: 'Nuovo record!', wrong: 'Non stavolta', gaveUp: 'Mistero svelato' },
+
+  streak: 'Serie',
+  silhouette: 'Una sagoma misteriosa',
+  readChoices: 'Leggi i nomi',
+  nextQuestion: 'Avanti',
+  correctChoice: '{{name}}, risposta esatta',
+  wrongChoice: '{{name}}, risposta sbagliata',
+  regionLabel: 'Regione: {{region}}',
+  regionDeferred: 'Rispondi a questa per continuare la serie. Poi cambia la regione.',
+
+  hiddenEntry: 'Una scheda nascosta',
+  worth: 'Vale',
+  score: 'Punti',
+  clueKinds: { entry: 'Descrizione', height: 'Altezza', weight: 'Peso', type: 'Tipo' },
+  clueLabel: 'Indizio {{number}}, {{kind}}: {{value}}',
+  clueHidden: 'ancora nascosto',
+  cluePrompt: 'Tocca l’altoparlante per il primo indizio. Meno indizi, più punti.',
+  maskedName: 'bip',
+  firstClue: 'Primo indizio',
+  nextClue: 'Altro indizio',
+  repeatClues: 'Riascolta',
+  repeatHint: 'Rilegge gli indizi',
+  guess: 'La tua risposta',
+  wrongGuess: 'Non è {{name}}.',
+  repeatedGuess: 'Hai già provato {{name}}.',
+  giveUp: 'Mi arrendo',
+  playAgain: 'Gioca ancora',
+};

@@ -1,10 +1,12 @@
+import { persistedClues } from '@/redux/clues/persisted';
 import { loadCollection } from '@/redux/collection/storage';
 import { persistedEntitlement } from '@/redux/entitlement/persisted';
+import { persistedQuiz } from '@/redux/quiz/persisted';
 import { persistedSettings } from '@/redux/settings/persisted';
 import type { AppStore } from '@/redux/store';
 import { persistedSyncAccount } from '@/redux/sync/persisted';
 
-const PERSISTED_VALUES = [persistedSettings, persistedEntitlement, persistedSyncAccount];
+const PERSISTED_VALUES = [persistedClues, persistedQuiz, persistedSettings, persistedEntitlement, persistedSyncAccount];
 
 const loadsByStore = new WeakMap<AppStore, Promise<void>>();
 

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { ChoiceKey, type ChoiceStatus } from '@/components/QuizScreen/ChoiceKey';
+import { Key } from '@/components/ui/Key';
+import { keyRowStyles, RevealKeys } from '@/components/ui/RevealKeys';
+import type { QuizQuestion } from '@/domain/quiz';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDeviceLayout } from '@/hooks/useDeviceLayout';
+import { useRevealFeedback } from '@/hooks/useRevealFeedback';
+import { useNarratorValue, useSpeech } from '@/hooks/useSpeech';
+import { getSpokenName } from '@/i18n/gameScripts';
+import { answerQuestion, askNextQuestion } from '@/redux/quiz/thunks';
+import { spacing } from '@/theme/metrics';
+
+/** Below these heights the four choices form two rows. */
+const MIN_COLUMN_WINDOW_HEIGHT = 800;
+const MIN_COLUMN_HALF_HEIGHT = 380;
+
+function getChoiceStatus({ creatureId, selectedId }: QuizQuestion, choiceId: number, isSpoken: boolean): ChoiceStatus {
+  if (selectedId === null) return isSpoken ? 'spoken' : 'open';
+  if (choiceId === creatureId) return 'correct';
+  return choiceId === selectedId ? 'wrong' : 'unselected';
+}
+
+/** The four choices, above a row that never moves under them, so that a double tap cannot reach another key. */
+export function QuizKeys({ question }: { question: QuizQuestion }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { height, regions } = useDeviceLayout();
+  const { speak, stop } = useSpeech();
+  const reportReveal = useRevealFeedback();
+  const isSpeaking = useNarratorValue((state) => state.isSpeaking);
+  const spokenIndex = useNarratorValue((state) => state.utteranceIndex);
+  const { creatureId, choiceIds, selectedId } = question;
+  const isColumn = regions ? regions.second.height >= MIN_COLUMN_HALF_HEIGHT : height >= MIN_COLUMN_WINDOW_HEIGHT;
+  const readText = t(isSpeaking ? 'dex.stopReading' : 'games.readChoices');
+
+  function handleAnswer(choiceId: number): void {
+    const verdict = dispatch(answerQuestion(choiceId));
+    if (verdict) reportReveal(creatureId, verdict);
+  }
+
+  function handleRead(): void {
+    speak((language) => choiceIds.map((choiceId) => `${getSpokenName(choiceId, language)}?`));
+  }
+
+  function handleNext(): void {
+    stop();
+    dispatch(askNextQuestion());
+    AccessibilityInfo.announceForAccessibility(t('games.silhouette'));
+  }
+
+  return (
+    <>
+      <View style={[styles.choices, !isColumn && styles.grid, regions && styles.splitChoices]}>
+        {choiceIds.map((choiceId, index) => (
+          <ChoiceKey
+            key={choiceId}
+            creatureId={choiceId}
+            status={getChoiceStatus(question, choiceId, index === spokenIndex)}
+            isHalfWidth={!isColumn}
+            onPress={() => handleAnswer(choiceId)}
+          />
+        ))}
+      </View>
+      <View style={keyRowStyles.row}>
+        {selectedId === null ? (
+          <Key
+            tone="digit"
+            icon={isSpeaking ? 'stop' : 'volume-high'}
+            text={readText}
+            accessibilityLabel={readText}
+            onPress={isSpeaking ? stop : handleRead}
+            style={keyRowStyles.primaryKey}
+          />
+        ) : (
+          <RevealKeys
+            creatureId={creatureId}
+            continueText={t('games.nextQuestion')}
+            continueIcon="arrow-right-bold"
+            onContinue={handleNext}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { justifyContent: 'center', gap: spacing.sm - 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
+  splitChoices: { flex: 1 },
+});
