@@ -32,6 +32,12 @@ export function normalizeName(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** Returns the number that `query` spells, as in "25", "#025" or "No. 25". */
+export function parseNumberQuery(query: string): number | undefined {
+  const digits = NUMBER_PATTERN.exec(normalizeName(query))?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
+
 /** Maps a spelled-out gender in any language ("Nidoran female", "Nidoran hembra") to the indexed name. */
 function abbreviateGender(name: string): string {
   return name.replace(/^nidoran[fh].*/, 'nidoranf').replace(/^nidoranm.*/, 'nidoranm');
@@ -78,9 +84,8 @@ export function searchCreatures(query: string, { limit, creatureIds }: SearchOpt
   const normalizedQuery = abbreviateGender(normalizeName(trimmedQuery));
   if (normalizedQuery === '') return [];
 
-  const digits = NUMBER_PATTERN.exec(normalizedQuery)?.[1];
-  if (digits !== undefined) {
-    const id = Number(digits);
+  const id = parseNumberQuery(normalizedQuery);
+  if (id !== undefined) {
     return isCreatureId(id) && (creatureIds?.has(id) ?? true) ? [getCreature(id)].slice(0, limit) : [];
   }
 

@@ -11,6 +11,16 @@ export function hasCreature(creatures: CreatureSet, creatureId: number): boolean
   return (word & (1 << (creatureId % WORD_BITS))) !== 0;
 }
 
+/** Returns the size of the union of `creatureSets`. */
+export function countDistinctCreatures(creatureSets: readonly CreatureSet[]): number {
+  const union = EMPTY_CREATURE_SET.map((_, index) => creatureSets.reduce((word, set) => word | (set[index] ?? 0), 0));
+  let count = 0;
+  for (let creatureId = 1; creatureId <= CREATURE_COUNT; creatureId += 1) {
+    if (hasCreature(union, creatureId)) count += 1;
+  }
+  return count;
+}
+
 /** Returns a copy of `creatures` with the membership of each of `creatureIds` inverted. */
 export function toggleCreatures(creatures: CreatureSet, creatureIds: readonly number[]): CreatureSet {
   const words = [...creatures];

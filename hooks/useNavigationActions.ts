@@ -10,6 +10,10 @@ export function navigateBack(): void {
   else router.replace('/dex');
 }
 
+export function openDexGrid(dexId: number): void {
+  router.navigate(`/tracker/${dexId}`);
+}
+
 /**
  * Returns a function that shows and reads an entry. With `push` the Dex opens above the current screen and has a
  * key that returns to it; with `dismiss` the current screen closes.

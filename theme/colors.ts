@@ -51,6 +51,8 @@ export const lensColors = {
   ringBottom: '#C5CAD8',
 } as const;
 
+export const trophyColors = { rays: '#FFD957', backdrop: '#FFEBA6', glow: '#FFFBEA', surface: '#FFF6D6' } as const;
+
 export const indicatorColors = ['#FF5A66', '#FFD23C', '#45D674'] as const;
 
 export const bezelColors = { top: '#FFFFFF', bottom: '#DCE0EA', grille: '#7C849A' } as const;

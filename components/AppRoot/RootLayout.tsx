@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppNavigator } from '@/components/AppRoot/AppNavigator';
 import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
+import { TrophyAnnouncer } from '@/components/TrophyModal/TrophyAnnouncer';
 import { CaseSurface } from '@/components/ui/CaseSurface';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useCasePalette } from '@/hooks/useSettings';
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement {
         />
       )}
       {status === 'ready' && <AppNavigator />}
+      <TrophyAnnouncer />
       <ToastHost />
     </>
   );

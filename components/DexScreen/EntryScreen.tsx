@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { FavouriteButton } from '@/components/DexScreen/FavouriteButton';
 import { PowerOnOverlay } from '@/components/DexScreen/PowerOnOverlay';
 import { CreatureScreen } from '@/components/ui/CreatureScreen';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -26,7 +27,7 @@ export function EntryScreen(): ReactElement {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.screen}>
-        <CreatureScreen creature={creature} />
+        <CreatureScreen creature={creature} action={<FavouriteButton creature={creature} />} />
         <PowerOnOverlay />
       </View>
     </GestureDetector>

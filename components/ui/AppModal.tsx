@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 
+import { useModalRegistration } from '@/hooks/useOpenModals';
+
 interface AppModalProps {
   accessibilityLabel: string;
   /** Also called by Android's back button. */
@@ -11,6 +13,7 @@ interface AppModalProps {
 
 /** A transparent, edge-to-edge modal that follows rotation. It is shown while mounted. */
 export function AppModal({ accessibilityLabel, onClose, onShow, children }: AppModalProps): ReactElement {
+  useModalRegistration();
   return (
     <Modal
       transparent

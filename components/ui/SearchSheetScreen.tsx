@@ -5,15 +5,22 @@ import { SheetScreen } from '@/components/ui/SheetScreen';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { spacing } from '@/theme/metrics';
 
-interface SearchSheetScreenProps extends Omit<ComponentProps<typeof SheetScreen>, 'banner' | 'actions'> {
-  searchField: ReactElement;
+interface SearchSheetScreenProps extends Omit<ComponentProps<typeof SheetScreen>, 'banner'> {
+  /** Null while search is closed. */
+  searchField: ReactElement | null;
 }
 
 /** A `SheetScreen` with a search field under its title, or beside it where height is scarce. */
 export function SearchSheetScreen({ searchField, ...screenProps }: SearchSheetScreenProps): ReactElement {
   const { isSideBySide } = useDeviceLayout();
-  if (!isSideBySide) return <SheetScreen banner={searchField} {...screenProps} />;
-  return <SheetScreen actions={<View style={styles.inlineField}>{searchField}</View>} {...screenProps} />;
+  if (!isSideBySide || !searchField) return <SheetScreen banner={searchField} {...screenProps} />;
+  const actions = (
+    <>
+      <View style={styles.inlineField}>{searchField}</View>
+      {screenProps.actions}
+    </>
+  );
+  return <SheetScreen {...screenProps} actions={actions} />;
 }
 
 const styles = StyleSheet.create({

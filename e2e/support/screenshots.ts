@@ -33,6 +33,10 @@ function installFontScale(scale) {
   }).observe(document, { childList: true, subtree: true });
 }
 
+async function hideDevPanel(page) {
+  await page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
+}
+
 async function applyDevice(page, session, { width, height, device, insets }) {
   await page.setViewportSize({ width, height });
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -74,9 +78,11 @@ export function defineScreenshot(
     const session = await page.context().newCDPSession(page);
     if (fontScale !== 1) await page.addInitScript(installFontScale, fontScale);
     await openApp(page, url, storedState);
-    await page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
+    await hideDevPanel(page);
     await applyDevice(page, session, DEVICES[devices.includes('phone') ? 'phone' : devices[0]]);
     await prepare?.(page);
+    // Again, because `prepare` may reload the page.
+    await hideDevPanel(page);
     const captures = [];
     for (const deviceName of devices) {
       await applyDevice(page, session, DEVICES[deviceName]);

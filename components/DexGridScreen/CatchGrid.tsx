@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CatchCell } from '@/components/DexGridScreen/CatchCell';
+import { AppText } from '@/components/ui/AppText';
+import { SheetGrid } from '@/components/ui/SheetGrid';
+import { useGridColumnCount } from '@/hooks/useGridColumnCount';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+import type { RegionalDexEntry } from '@/types/creature';
+
+const MIN_CELL_WIDTH = 92;
+
+export function CatchGrid({ dexId, entries }: { dexId: number; entries: readonly RegionalDexEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const hint = (
+    <AppText variant="caption" color={colors.textSecondary} align="center" style={styles.hint}>
+      {t('collection.grid.hint')}
+    </AppText>
+  );
+  return (
+    <SheetGrid
+      isFiltered
+      data={entries}
+      numColumns={useGridColumnCount(MIN_CELL_WIDTH)}
+      ListHeaderComponent={hint}
+      renderItem={({ item }) => <CatchCell dexId={dexId} entry={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginVertical: spacing.xs },
+});
