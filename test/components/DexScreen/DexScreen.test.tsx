@@ -1,0 +1,227 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { getEntryText } from '@/catalog/entryText';
+import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+
+async function typeDigits(digits) {
+  for (const digit of digits) await press(digit);
+}
+
+async function enterNumber(digits) {
+  await typeDigits(digits);
+  await press('OK');
+}
+
+it('shows the sprite and text of entry 25 and starts speech when 25 is keyed', async () => {
+  const { services } = await renderApp();
+
+  await enterNumber('25');
+
+  expect(screen.getByTestId('sprite-25')).toBeOnTheScreen();
+  expect(screen.getByLabelText(getEntryText(25, 'en'))).toBeOnTheScreen();
+  expect(services.speaker.utterances.at(-1).text).toBe('Pikachu. Mouse Pokémon.');
+});
+
+it.each(['1026', '0', '9999'])('flashes the pad and keeps the entry when %s is keyed', async (digits) => {
+  await renderApp({ url: '/dex?id=6' });
+
+  await enterNumber(digits);
+
+  expect(screen.getByTestId('keypad-flash')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Charizard' })).toBeOnTheScreen();
+});
+
+it('names the valid range after an out-of-range number', async () => {
+  await renderApp();
+
+  await enterNumber('1026');
+
+  expect(screen.getByText('Pick a number from 1 to 1025')).toBeOnTheScreen();
+});
+
+it('accepts leading zeros', async () => {
+  await renderApp();
+
+  await enterNumber('0025');
+
+  expect(screen.getByRole('heading', { name: 'Pikachu' })).toBeOnTheScreen();
+});
+
+it('ignores a fifth digit', async () => {
+  await renderApp();
+
+  await typeDigits('10259');
+
+  expect(screen.getByLabelText('Number 1025')).toBeOnTheScreen();
+});
+
+it('removes the last digit with the delete key', async () => {
+  await renderApp();
+  await typeDigits('251');
+
+  await press('Delete digit');
+
+  expect(screen.getByLabelText('Number 25')).toBeOnTheScreen();
+});
+
+it('reads the entry again when OK is pressed with no digits', async () => {
+  const { services } = await renderApp();
+
+  await press('OK');
+
+  expect(services.speaker.utterances.map(({ text }) => text)).toEqual([
+    'Bulbasaur. Seed Pokémon.',
+    'Bulbasaur. Seed Pokémon.',
+  ]);
+});
+
+it('wraps from the first entry to the last', async () => {
+  await renderApp();
+
+  await press('Previous entry');
+
+  expect(screen.getByRole('heading', { name: 'Pecharunt' })).toBeOnTheScreen();
+});
+
+it('repeats an arrow until it is released', async () => {
+  await renderApp();
+  const nextKey = screen.getByRole('button', { name: 'Next entry' });
+
+  fireEvent(nextKey, 'longPress');
+  await advanceTime(400);
+  fireEvent(nextKey, 'pressOut');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Number 5')).toBeOnTheScreen();
+});
+
+async function searchFor(query) {
+  await press('Search by name');
+  fireEvent.changeText(screen.getByLabelText('Name or number'), query);
+  await advanceTime();
+}
+
+describe('lid', () => {
+  it('opens the Dex at the last entry seen when tapped', async () => {
+    await renderApp({ url: '/', settings: { lastSeenId: 133 } });
+
+    await press('Tap to open');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('heading', { name: 'Eevee' })).toBeOnTheScreen();
+  });
+
+  it('is silent while closed', async () => {
+    const { services } = await renderApp({ url: '/' });
+
+    await advanceTime(1000);
+
+    expect(services.speaker.utterances).toEqual([]);
+  });
+});
+
+describe('entry', () => {
+  it('shows 2′4″ and 15.2 lb in imperial units for 7 dm and 69 hg', async () => {
+    await renderApp({ url: '/dex?id=1', settings: { units: 'imperial' } });
+
+    expect(screen.getByText('2′4″')).toBeOnTheScreen();
+    expect(screen.getByText('15.2 lb')).toBeOnTheScreen();
+  });
+
+  it('shows the origin region and game', async () => {
+    await renderApp({ url: '/dex?id=25' });
+
+    expect(screen.getByText('Kanto · Red / Blue')).toBeOnTheScreen();
+  });
+
+  it('opens the next entry when the sprite is swiped left', async () => {
+    await renderApp({ url: '/dex?id=25' });
+
+    act(() => fireGestureHandler(getByGestureTestId('entry-swipe'), [{ translationX: -90 }]));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Raichu' })).toBeOnTheScreen();
+  });
+
+  it.each(['0', '1026', 'abc', '2.5', '-1', '1e2', ''])(
+    'keeps the last entry seen for the invalid id "%s"',
+    async (id) => {
+      await renderApp({ url: `/dex?id=${id}`, settings: { lastSeenId: 7 } });
+
+      expect(screen.getByRole('heading', { name: 'Squirtle' })).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('search', () => {
+  it('opens the pressed result', async () => {
+    await renderApp();
+    await searchFor(' FLABEBE ');
+
+    await press('Flabébé');
+
+    expect(screen.getByRole('heading', { name: 'Flabébé' })).toBeOnTheScreen();
+  });
+
+  it('opens the best result from the keyboard', async () => {
+    await renderApp();
+    await searchFor('mew');
+
+    fireEvent(screen.getByLabelText('Name or number'), 'submitEditing');
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Mew' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['nonsense', '%$#@!'],
+    ['very long', 'x'.repeat(100_000)],
+  ])('reports no match for a %s query', async (_description, query) => {
+    await renderApp();
+
+    await searchFor(query);
+
+    expect(screen.getByText('No match')).toBeOnTheScreen();
+  });
+});
+
+describe('Browse', () => {
+  it('counts the entries that pass the type and region filters', async () => {
+    await renderApp({ url: '/browse' });
+
+    await press('Type');
+    await press('Dragon', 'radio');
+    await press('Region');
+    await press('Kanto', 'radio');
+
+    expect(screen.getByText('3 entries')).toBeOnTheScreen();
+  });
+
+  it('opens the pressed entry', async () => {
+    await renderApp({ url: '/browse' });
+
+    await press('Number 4, Charmander');
+
+    expect(screen.getByRole('heading', { name: 'Charmander' })).toBeOnTheScreen();
+  });
+
+  it('returns from an entry to the list', async () => {
+    const { getPathname } = await renderApp();
+    await press('Menu');
+    await press('Browse all');
+    await press('Number 4, Charmander');
+
+    await press('Back');
+
+    expect(getPathname()).toBe('/browse');
+  });
+});
+
+it('offers the Dex on an unknown route', async () => {
+  const { getPathname } = await renderApp({ url: '/nowhere' });
+
+  await press('Open the Dex');
+
+  expect(getPathname()).toBe('/dex');
+});
