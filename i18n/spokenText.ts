@@ -10,11 +10,11 @@ export function getSpokenText(text: string, language: Language): string {
   const t = getFixedT(language);
   return text
     .replaceAll(NAME_MASK, t('games.maskedName'))
-    .replaceAll('♀', ` ${t('speech.female')}`)
-    .replaceAll('♂', ` ${t('speech.male')}`)
-    .replaceAll('−', `${t('speech.minus')} `)
-    .replace(/\bMr\./g, t('speech.mister'))
-    .replace(/\bJr\./g, t('speech.junior'))
+    .replaceAll('♀', () => ` ${t('speech.female')}`)
+    .replaceAll('♂', () => ` ${t('speech.male')}`)
+    .replaceAll('−', () => `${t('speech.minus')} `)
+    .replace(/\bMr\./g, () => t('speech.mister'))
+    .replace(/\bJr\./g, () => t('speech.junior'))
     .replace(/º(?=[CF])/g, '°')
     .replaceAll('Porygon2', 'Porygon 2')
     .replaceAll('—', ', ')

@@ -61,6 +61,7 @@ export const gameColors = { silhouetteRays: '#5CB9FF', hiddenEntry: '#8F96FA', r
 
 export const shadows = {
   card: '0 2px 8px rgba(27, 32, 48, 0.07)',
+  sheet: '0 -1px 4px rgba(16, 19, 30, 0.16)',
   raised: '0 3px 6px rgba(0, 0, 0, 0.3)',
   floating: '0 8px 24px rgba(16, 19, 30, 0.3)',
   recessed: 'inset 0 3px 8px rgba(0, 0, 0, 0.5)',

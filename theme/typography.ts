@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** One family per weight: Android does not select a bundled weight from `fontWeight`. */
 export const fontFamilies = {
@@ -12,7 +12,7 @@ export const fontFamilies = {
 /** The largest system font scale that fixed-size parts such as keys and chips follow. */
 export const MAX_FONT_SCALE = 1.3;
 
-export const textVariants = {
+export const textVariants = StyleSheet.create({
   headline: { fontFamily: fontFamilies.extraBold, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: fontFamilies.extraBold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: fontFamilies.extraBold, fontSize: 17, lineHeight: 23 },
@@ -25,6 +25,6 @@ export const textVariants = {
   smallNumber: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 18 },
   displayCaption: { fontFamily: fontFamilies.pixel, fontSize: 12, lineHeight: 16 },
   wordmark: { fontFamily: fontFamilies.pixelBold, fontSize: 26, lineHeight: 34 },
-} as const satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textVariants;

@@ -33,6 +33,7 @@ export function ArrowKey({ step }: { step: 1 | -1 }): ReactElement {
     <Key
       tone="dark"
       icon={isNext ? 'menu-up' : 'menu-down'}
+      iconSize={36}
       accessibilityLabel={t(isNext ? 'dex.next' : 'dex.previous')}
       onPress={handlePress}
       delayLongPress={REPEAT_DELAY_MS}

@@ -65,8 +65,14 @@ const styles = StyleSheet.create({
   wideHeading: { zIndex: 1, flexShrink: 1, overflow: 'hidden', maxWidth: '56%', marginRight: 0 },
   sprite: { flex: 1, marginBottom: spacing.xs },
   wideSprite: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, left: '57%', right: spacing.sm },
-  wideSpriteClearance: { left: '50%', right: spacing.xxl + spacing.xs, bottom: spacing.xxl + spacing.sm },
-  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  wideSpriteClearance: { left: '54%', right: spacing.xxl, bottom: spacing.xxl + spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   types: { flexDirection: 'row', gap: spacing.xs },
   action: { position: 'absolute', top: 0, right: 0 },
 });

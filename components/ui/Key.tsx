@@ -15,6 +15,7 @@ interface KeyProps extends Omit<HapticPressableProps, 'children' | 'pressedStyle
   text?: string;
   textVariant?: TextVariant;
   icon?: IconName;
+  iconSize?: number;
   /** Puts the icon above the text. */
   isStacked?: boolean;
   /** Overrides corner radii, as on the two halves of a rocker. */
@@ -28,6 +29,7 @@ export function Key({
   textVariant = 'heading',
   icon,
   isStacked = false,
+  iconSize = isStacked ? 20 : 24,
   cornerStyle,
   style,
   ...pressableProps
@@ -47,7 +49,7 @@ export function Key({
             style={[styles.face, isStacked && styles.stackedFace, cornerStyle, pressed && styles.pressedFace]}
           >
             <View style={[styles.gloss, cornerStyle]} />
-            {icon && <Icon name={icon} size={isStacked ? 20 : 24} color={label} />}
+            {icon && <Icon name={icon} size={iconSize} color={label} />}
             {text !== undefined && (
               <AppText variant={textVariant} color={label} align="center" numberOfLines={2} style={styles.text}>
                 {text}

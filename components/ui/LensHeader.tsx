@@ -38,7 +38,8 @@ export function LensHeader({ children, onLensPress, shouldBlink, action }: LensH
   const lensSize = getLensSize(height, isSideBySide && !isBeside);
   const leftInset = insets.left + spacing.edge;
   const seamBottom = lensSize + 7;
-  const seamTop = lensSize * 0.5 + 3;
+  // The seam stays level under a key, where its rise would cross it.
+  const seamTop = action ? seamBottom : lensSize * 0.5 + 3;
   const slopeStart = leftInset + lensSize + 62;
   const lens = <Lens size={lensSize} />;
 

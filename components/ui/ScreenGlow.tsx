@@ -17,7 +17,7 @@ export const ScreenGlow = memo(function ScreenGlow({ color }: { color: string })
   return (
     <View style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, tintStyle]} />
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={glowId} cx="56%" cy="56%" rx="66%" ry="66%" fx="56%" fy="56%">
             <Stop offset={0} stopColor={colors.surface} stopOpacity={0.92} />

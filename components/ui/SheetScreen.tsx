@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaseSurface } from '@/components/ui/CaseSurface';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { colors } from '@/theme/colors';
+import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
 interface SheetScreenProps extends ComponentProps<typeof ScreenHeader> {
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: shadows.sheet,
   },
 });

@@ -5,7 +5,7 @@ export const settings: typeof english.settings = {
   units: 'Unità di misura',
   metric: 'Metriche',
   imperial: 'Imperiali',
-  readAloud: 'Leggi le voci ad alta voce',
+  readAloud: 'Lettura ad alta voce',
   version: 'Chatterdex {{version}}',
   fanMade: 'Non ufficiale, creata dai fan',
 };
