@@ -20,13 +20,20 @@ interface CreatureScreenProps {
   hasMeasurements?: boolean;
   /** A 44-point control in the top right corner. */
   action?: ReactNode;
+  /** Sizes the screen to its text, from this height up, instead of filling the parent. */
+  minHeight?: number;
 }
 
 /** Below this ratio of height to width, the sprite is larger beside the name than under it. */
 const WIDE_ASPECT_RATIO = 0.72;
 
 /** The lit screen with a creature's number, name, category, sprite and types. It fills its parent. */
-export function CreatureScreen({ creature, hasMeasurements = true, action }: CreatureScreenProps): ReactElement {
+export function CreatureScreen({
+  creature,
+  hasMeasurements = true,
+  action,
+  minHeight,
+}: CreatureScreenProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [{ width, height }, handleLayout] = useMeasuredSize();
@@ -34,7 +41,7 @@ export function CreatureScreen({ creature, hasMeasurements = true, action }: Cre
   const wideSpriteStyle = [styles.wideSprite, hasMeasurements && styles.wideSpriteClearance];
 
   return (
-    <View onLayout={handleLayout} style={styles.screen}>
+    <View onLayout={handleLayout} style={[styles.screen, minHeight === undefined ? styles.filling : { minHeight }]}>
       <ScreenGlow color={getCreatureColor(creature)} />
       <View style={[styles.heading, isWide && styles.wideHeading]}>
         <AppText variant="smallNumber">{t('dex.number', { number: formatEntryNumber(creature.id) })}</AppText>
@@ -60,7 +67,8 @@ export function CreatureScreen({ creature, hasMeasurements = true, action }: Cre
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
+  filling: { flex: 1 },
+  screen: { justifyContent: 'space-between', paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
   heading: { zIndex: 1, marginRight: spacing.xxl },
   wideHeading: { zIndex: 1, flexShrink: 1, overflow: 'hidden', maxWidth: '56%', marginRight: 0 },
   sprite: { flex: 1, marginBottom: spacing.xs },
