@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getAllDexes } from '@/catalog/dexes';
 import { writeCatches } from '@/db/catches';

@@ -1,7 +1,8 @@
 import { createUserDatabase, type UserDatabase } from '@/db/userDatabase';
+import { openSqlJsDatabase } from '@/scripts/support/sqlJsDatabase';
 import type { SqlValue } from '@/services/sqlDatabase';
-import { openSqlJsDatabase } from '@/test/support/sqlJsDatabase';
 
+/** Call it before fake timers start. */
 export async function createTestDatabase(fileBytes?: Uint8Array): Promise<UserDatabase> {
   const connection = await openSqlJsDatabase(fileBytes);
   return createUserDatabase(() => Promise.resolve(connection));

@@ -1,9 +1,9 @@
 /**
  * @jest-environment node
  */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { openSqlJsDatabase } from '@/test/support/sqlJsDatabase';
+import { openSqlJsDatabase } from '@/scripts/support/sqlJsDatabase';
 import { queryRows } from '@/test/support/testDatabase';
 import { BACKENDS } from '@/test/sync/support/backends';
 import { getRecordKey, getRecordValue } from '@/test/sync/support/editHistory';

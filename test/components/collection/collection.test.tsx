@@ -1,0 +1,354 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { findDex } from '@/catalog/dexes';
+import { AppText } from '@/components/ui/AppText';
+import { writeEdit } from '@/db/collection';
+import { trophiesAwarded } from '@/redux/collection/slice';
+import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { createTestDatabase, queryRows, rejectWrites } from '@/test/support/testDatabase';
+
+// Every component of these screens renders text, so the calls show which components rendered.
+jest.mock('@/components/ui/AppText', () => ({
+  AppText: jest.fn(jest.requireActual('@/components/ui/AppText').AppText),
+}));
+
+const EDIT_TIME = '2026-03-14T12:00:00.000Z';
+const MODAL_DELAY_MS = 500;
+const MARK_ALL = 'Mark all shown as caught';
+const KANTO_IDS = findDex(1).entries.map(({ creatureId }) => creatureId);
+
+const catchInKanto = (creatureIds) => ({ kind: 'catches', dexId: 1, creatureIds, isCaught: true });
+const addFavourite = (creatureId) => ({ kind: 'favourite', creatureId, isFavourite: true });
+const fillTeam = (creatureIds) =>
+  creatureIds.map((creatureId, index) => ({ kind: 'teamSlot', slot: index + 1, creatureId }));
+
+async function renderWithEdits(url, edits = [], options = {}) {
+  const database = await createTestDatabase();
+  for (const edit of edits) await database.runTransaction((connection) => writeEdit(connection, edit, EDIT_TIME));
+  return { database, ...(await renderApp({ url, hasPlus: true, services: { database }, ...options })) };
+}
+
+async function navigateTo(url) {
+  act(() => router.navigate(url));
+  await advanceTime();
+}
+
+async function typeQuery(query) {
+  fireEvent.changeText(screen.getByLabelText('Name or number'), query);
+  await advanceTime();
+}
+
+const getCell = (name) => screen.getByRole('checkbox', { name: new RegExp(`, ${name}$`) });
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function toggleCell(name) {
+  fireEvent.press(getCell(name));
+  await advanceTime();
+}
+
+describe('without Plus', () => {
+  it.each([
+    ['/tracker', 'Track every catch'],
+    ['/tracker/1', 'Track every catch'],
+    ['/trophies', 'Earn all 37 trophies'],
+    ['/team', 'Build your team'],
+    ['/favourites', 'Keep your favourites'],
+  ])('shows the unlock prompt on %s', async (url, headline) => {
+    await renderApp({ url });
+
+    expect(screen.getByText(headline)).toBeOnTheScreen();
+    expect(getButton('Unlock for $4.99')).toBeOnTheScreen();
+    expect(screen.queryByText('Kanto')).toBeNull();
+  });
+
+  it('opens the unlock screen from the heart and stores nothing', async () => {
+    const { getPathname, services } = await renderApp();
+
+    await press('Add Bulbasaur to favourites, needs Plus');
+
+    expect(getPathname()).toBe('/plus');
+    expect(await queryRows(services.database, 'SELECT * FROM favourites')).toEqual([]);
+  });
+
+  it('brings everything back when the purchase is restored after a refund', async () => {
+    const { services } = await renderWithEdits('/tracker', [
+      catchInKanto(KANTO_IDS),
+      addFavourite(25),
+      ...fillTeam([6]),
+    ]);
+    act(() => services.billing.updateAccount({ isPlusOwned: false }));
+    await advanceTime();
+    expect(screen.getByText('Track every catch')).toBeOnTheScreen();
+    // An offline store sends no update, so only Restore can unlock.
+    services.billing.outcome = 'offline';
+    services.billing.updateAccount({ isPlusOwned: true });
+    services.billing.outcome = 'success';
+
+    await press('Restore purchase');
+
+    expect(getButton('Kanto, Red / Blue, 151 of 151 caught, trophy earned')).toBeOnTheScreen();
+    await navigateTo('/favourites');
+    expect(getButton('Pikachu')).toBeOnTheScreen();
+    await navigateTo('/team');
+    expect(getButton('Replace Charizard in slot 1')).toBeOnTheScreen();
+  });
+});
+
+describe('tracker', () => {
+  it('shows a new catch in the list after going back', async () => {
+    await renderWithEdits('/tracker');
+    await press('Kanto, Red / Blue, 0 of 151 caught');
+    await toggleCell('Ivysaur');
+
+    await press('Back');
+
+    expect(getButton('Kanto, Red / Blue, 1 of 151 caught')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 1,025')).toBeOnTheScreen();
+  });
+
+  it.each(['38', 'kanto'])('explains that dex %s does not exist', async (dexId) => {
+    await renderWithEdits(`/tracker/${dexId}`);
+
+    expect(screen.getByText('No such dex')).toBeOnTheScreen();
+  });
+
+  it('renders only the toggled cell and the progress', async () => {
+    await renderWithEdits('/tracker/1');
+    expect(screen.getAllByRole('checkbox').length).toBeGreaterThan(20);
+    jest.mocked(AppText).mockClear();
+
+    await toggleCell('Ivysaur');
+
+    const renderedTexts = jest.mocked(AppText).mock.calls.map(([{ children }]) => children);
+    expect(renderedTexts).toEqual(['Red / Blue', '1/151', '002', 'Ivysaur']);
+  });
+
+  it('ends with the database equal to the screen after 200 rapid toggles', async () => {
+    const { database } = await renderWithEdits('/tracker/1');
+    const cells = screen.getAllByRole('checkbox').slice(0, 7);
+
+    for (let index = 0; index < 200; index += 1) fireEvent.press(cells[index % cells.length]);
+    await advanceTime();
+
+    const rows = await queryRows<{ creatureId: number }>(database, 'SELECT creatureId FROM catches WHERE NOT deleted');
+    const checkedNumbers = screen
+      .getAllByRole('checkbox', { checked: true })
+      .map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)[0]));
+    expect(checkedNumbers).toEqual([1, 2, 3, 4]);
+    expect(rows.map(({ creatureId }) => creatureId)).toEqual(checkedNumbers);
+  });
+
+  it('reverts the cell and tells the user when the write fails', async () => {
+    const { database } = await renderWithEdits('/tracker/1');
+    await rejectWrites(database, 'catches');
+
+    await toggleCell('Ivysaur');
+
+    expect(getCell('Ivysaur')).not.toBeChecked();
+    expect(screen.getByText(/^That change could not be saved/)).toBeOnTheScreen();
+  });
+
+  it('keeps a tapped cell in the Missing view until the filter changes', async () => {
+    await renderWithEdits('/tracker/1');
+    await press('Missing', 'radio');
+
+    await toggleCell('Ivysaur');
+    expect(getCell('Ivysaur')).toBeChecked();
+
+    await press('All', 'radio');
+    await press('Missing', 'radio');
+    expect(screen.queryByText('Ivysaur')).toBeNull();
+  });
+
+  it('leads from an empty filter back to all entries', async () => {
+    await renderWithEdits('/tracker/1');
+    await press('Caught', 'radio');
+
+    await press('Show all');
+
+    expect(getCell('Bulbasaur')).toBeOnTheScreen();
+  });
+
+  it('opens the entry on a long press', async () => {
+    await renderWithEdits('/tracker/1');
+
+    fireEvent(getCell('Ivysaur'), 'longPress');
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Ivysaur' })).toBeOnTheScreen();
+  });
+
+  it('undoes only the catches that mark-all added', async () => {
+    await renderWithEdits('/tracker/1', [catchInKanto([2])]);
+    await press('Search');
+    await typeQuery('saur');
+    await press(MARK_ALL);
+    expect(screen.getByText('3/151')).toBeOnTheScreen();
+
+    await press('Undo');
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toEqual([getCell('Ivysaur')]);
+  });
+
+  it('marks nothing when completing the dex is cancelled', async () => {
+    await renderWithEdits('/tracker/1');
+    await press(MARK_ALL);
+
+    await press('Cancel');
+
+    expect(screen.getByText('0/151')).toBeOnTheScreen();
+  });
+});
+
+describe('trophies', () => {
+  it('shows the badge for the last catch and lists it in Trophies', async () => {
+    await renderWithEdits('/tracker/1', [catchInKanto(KANTO_IDS.slice(1))]);
+    jest.setSystemTime(new Date(2026, 3, 5, 12));
+
+    await toggleCell('Bulbasaur');
+    await advanceTime(MODAL_DELAY_MS);
+
+    expect(screen.getByText('Kanto complete!')).toBeOnTheScreen();
+    expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
+    await press('See my trophies');
+    expect(getButton('Kanto, Red / Blue, Earned on 5 Apr 2026')).toBeOnTheScreen();
+    expect(getButton('Kanto, Yellow, not earned yet, 0 of 151 caught')).toBeOnTheScreen();
+  });
+
+  it('awards the trophy when mark-all is confirmed', async () => {
+    await renderWithEdits('/tracker/1');
+    await press(MARK_ALL);
+
+    await press('Mark and earn the trophy');
+    await advanceTime(MODAL_DELAY_MS);
+
+    expect(screen.getByText('Kanto complete!')).toBeOnTheScreen();
+  });
+
+  it('shows trophies that are awarded together one after another', async () => {
+    const { store } = await renderWithEdits('/favourites');
+    act(() => void store.dispatch(trophiesAwarded([3, 5].map((dexId) => ({ dexId, earnedAt: EDIT_TIME })))));
+    await advanceTime(MODAL_DELAY_MS);
+    expect(screen.getByText('Johto complete!')).toBeOnTheScreen();
+
+    await press('Next trophy');
+    expect(screen.getByText('Hoenn complete!')).toBeOnTheScreen();
+
+    await press('Close');
+    expect(screen.queryByText(/complete!$/)).toBeNull();
+  });
+
+  it('holds a trophy back while another modal is open', async () => {
+    const { store } = await renderWithEdits('/tracker/1');
+    await press(MARK_ALL);
+    act(() => void store.dispatch(trophiesAwarded([{ dexId: 3, earnedAt: EDIT_TIME }])));
+    await advanceTime(MODAL_DELAY_MS);
+    expect(screen.queryByText('Johto complete!', { includeHiddenElements: true })).toBeNull();
+
+    await press('Cancel');
+    await advanceTime(MODAL_DELAY_MS);
+
+    expect(screen.getByText('Johto complete!')).toBeOnTheScreen();
+  });
+
+  it('shows an earned badge again when its tile is pressed', async () => {
+    await renderWithEdits('/trophies', [catchInKanto(KANTO_IDS)]);
+
+    await press(/^Kanto, Red \/ Blue, Earned on/);
+
+    expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
+  });
+});
+
+describe('team', () => {
+  it('flags Fire, Ice, Flying, Poison and Bug for three pure Grass members', async () => {
+    await renderWithEdits('/team', fillTeam([114, 152, 252]));
+
+    const flaggedRows = screen.getAllByRole('button', { name: /shared weakness$/ });
+
+    const expectedTypes = ['Bug', 'Fire', 'Flying', 'Ice', 'Poison'];
+    expect(flaggedRows.map(({ props }) => props.accessibilityLabel.split(':')[0]).sort()).toEqual(expectedTypes);
+    const card = within(screen.getByTestId('shared-weaknesses'));
+    expectedTypes.forEach((type) => expect(card.getByText(type)).toBeOnTheScreen());
+  });
+
+  it('fills the chosen slot by search', async () => {
+    await renderWithEdits('/team');
+    await press('Add a member to slot 4');
+    await typeQuery('gyara');
+
+    await press('Gyarados');
+
+    expect(getButton('Replace Gyarados in slot 4')).toBeOnTheScreen();
+  });
+
+  it('shows the multiplier of each member when a type is pressed', async () => {
+    await renderWithEdits('/team', fillTeam([130, 445]));
+
+    await press('Electric: 1 weak, 0 resistant, 1 immune');
+
+    expect(screen.getByLabelText('Gyarados, 4×')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Garchomp, 0×')).toBeOnTheScreen();
+  });
+
+  it('removes one member and keeps the other', async () => {
+    await renderWithEdits('/team', fillTeam([25, 25]));
+
+    await press('Remove Pikachu from slot 1');
+
+    expect(screen.getAllByRole('button', { name: /^Replace/ })).toEqual([getButton('Replace Pikachu in slot 2')]);
+  });
+
+  it('restores a cleared team on Undo', async () => {
+    await renderWithEdits('/team', fillTeam([130, null, 445]));
+    await press('Clear the team');
+    expect(screen.getByText('Who is on your team?')).toBeOnTheScreen();
+
+    await press('Undo');
+
+    expect(getButton('Replace Gyarados in slot 1')).toBeOnTheScreen();
+    expect(getButton('Replace Garchomp in slot 3')).toBeOnTheScreen();
+  });
+});
+
+describe('favourites', () => {
+  it('lists an entry after its heart is pressed', async () => {
+    await renderWithEdits('/dex?id=25');
+    await press('Add Pikachu to favourites');
+
+    await navigateTo('/favourites');
+
+    expect(getButton('Pikachu')).toBeOnTheScreen();
+  });
+
+  it('opens the entry on tap', async () => {
+    await renderWithEdits('/favourites', [addFavourite(133)]);
+
+    await press('Eevee');
+
+    expect(screen.getByRole('heading', { name: 'Eevee' })).toBeOnTheScreen();
+  });
+
+  it('restores a removed favourite on Undo', async () => {
+    await renderWithEdits('/favourites', [addFavourite(133)]);
+    await press('Remove Eevee from favourites');
+    expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+
+    await press('Undo');
+
+    expect(getButton('Eevee')).toBeOnTheScreen();
+  });
+});
+
+it('shows the error screen when the database cannot be read, and its data after Retry', async () => {
+  const database = await createTestDatabase();
+  await database.runTransaction((connection) => writeEdit(connection, addFavourite(133), EDIT_TIME));
+  jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('unable to open database file'));
+  await renderApp({ url: '/favourites', hasPlus: true, services: { database } });
+
+  await press('Try again');
+  await advanceTime();
+
+  expect(getButton('Eevee')).toBeOnTheScreen();
+});
