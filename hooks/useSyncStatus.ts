@@ -1,17 +1,14 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { it } from 'date-fns/locale/it';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useAppStore';
+import { DATE_LOCALES } from '@/i18n/dates';
 import { selectLanguage } from '@/redux/settings/slice';
 import { selectSyncStatus, type SyncStatus } from '@/redux/sync/selectors';
 import { selectSyncAccount } from '@/redux/sync/slice';
 
 const MINUTE_MS = 60_000;
-const DATE_LOCALES = { en: enGB, es, it };
 
 function useCurrentTime(): number {
   const [now, setNow] = useState(Date.now);

@@ -1,15 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CreatureTile } from '@/components/ui/CreatureTile';
+import { SheetGrid } from '@/components/ui/SheetGrid';
 import { Sprite } from '@/components/ui/Sprite';
 import { formatEntryNumber } from '@/domain/entryNumber';
 import { useGridColumnCount } from '@/hooks/useGridColumnCount';
 import { useOpenEntry } from '@/hooks/useNavigationActions';
 import { useLanguage } from '@/hooks/useSettings';
-import { useSheetContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
 import type { Creature } from '@/types/creature';
 
@@ -21,16 +20,10 @@ export const BrowseGrid = memo(function BrowseGrid({ creatures }: { creatures: C
   const language = useLanguage();
   const openEntry = useOpenEntry();
   const columnCount = useGridColumnCount(MIN_TILE_WIDTH);
-  const contentStyle = useSheetContentStyle(spacing.xs);
-  const listRef = useRef<FlashListRef<Creature>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [creatures]);
 
   return (
-    <FlashList
-      ref={listRef}
+    <SheetGrid
+      isFiltered
       data={creatures}
       numColumns={columnCount}
       renderItem={({ item }) => (
@@ -44,10 +37,6 @@ export const BrowseGrid = memo(function BrowseGrid({ creatures }: { creatures: C
           <Sprite creatureId={item.id} size={SPRITE_SIZE} />
         </CreatureTile>
       )}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
     />
   );
 });
