@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { CREATURE_COUNT } from '@/catalog/creatures';
 import { parseCreatureId } from '@/domain/entryNumber';
@@ -11,10 +11,14 @@ import { showToast } from '@/utils/showToast';
 export function useEntryParameter(idParameter: string | string[] | undefined): void {
   const dispatch = useAppDispatch();
   const idText = idParameter?.toString();
+  const creatureId = parseCreatureId(idText);
+
   useLayoutEffect(() => {
-    if (idText === undefined) return;
-    const creatureId = parseCreatureId(idText);
-    if (creatureId === null) showToast('error', t('dex.outOfRange', { max: CREATURE_COUNT }));
-    else dispatch(entryOpened(creatureId));
-  }, [dispatch, idText]);
+    if (creatureId !== null) dispatch(entryOpened(creatureId));
+  }, [creatureId, dispatch]);
+
+  // Not a layout effect: on a cold start the toast host re-attaches its ref later in the same commit.
+  useEffect(() => {
+    if (idText !== undefined && creatureId === null) showToast('error', t('dex.outOfRange', { max: CREATURE_COUNT }));
+  }, [creatureId, idText]);
 }
