@@ -8,14 +8,17 @@ import { Key } from '@/components/ui/Key';
 import { useLanguage } from '@/hooks/useSettings';
 import { colors, keyColors, type KeyTone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
 import type { IconName } from '@/types/icon';
 
 export type ChoiceStatus = 'open' | 'spoken' | 'correct' | 'wrong' | 'unselected';
 
+export type ChoiceSize = 'halfWidth' | 'regular' | 'large';
+
 interface ChoiceKeyProps {
   creatureId: number;
   status: ChoiceStatus;
-  isHalfWidth: boolean;
+  size: ChoiceSize;
   onPress: () => void;
 }
 
@@ -24,13 +27,16 @@ const STATUS_STYLES: Record<ChoiceStatus, { tone: KeyTone; badgeIcon?: IconName 
   spoken: { tone: 'primary', badgeIcon: 'volume-high' },
   correct: { tone: 'success', badgeIcon: 'check-bold' },
   wrong: { tone: 'danger', badgeIcon: 'close-thick' },
-  unselected: { tone: 'light' },
+  unselected: { tone: 'dark' },
 };
 
-export function ChoiceKey({ creatureId, status, isHalfWidth, onPress }: ChoiceKeyProps): ReactElement {
+const TEXT_VARIANTS: Record<ChoiceSize, TextVariant> = { halfWidth: 'label', regular: 'heading', large: 'headline' };
+
+export function ChoiceKey({ creatureId, status, size, onPress }: ChoiceKeyProps): ReactElement {
   const { t } = useTranslation();
   const name = getCreature(creatureId).names[useLanguage()];
   const { tone, badgeIcon } = STATUS_STYLES[status];
+  const isHalfWidth = size === 'halfWidth';
   const isMarked = status === 'correct' || status === 'wrong';
 
   return (
@@ -39,7 +45,7 @@ export function ChoiceKey({ creatureId, status, isHalfWidth, onPress }: ChoiceKe
         testID={status === 'spoken' ? 'spoken-choice' : 'choice'}
         tone={tone}
         text={name}
-        textVariant={isHalfWidth ? 'label' : 'heading'}
+        textVariant={TEXT_VARIANTS[size]}
         accessibilityLabel={isMarked ? t(`games.${status}Choice`, { name }) : name}
         disabled={isMarked || status === 'unselected'}
         onPress={onPress}
@@ -77,5 +83,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   leadingBadge: { left: spacing.md, transform: [{ translateY: -2 }] },
-  cornerBadge: { top: -spacing.sm, left: -spacing.xs },
+  cornerBadge: { top: -spacing.sm, left: spacing.xs },
 });

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { ChoiceKey, type ChoiceStatus } from '@/components/QuizScreen/ChoiceKey';
+import { ChoiceKey, type ChoiceSize, type ChoiceStatus } from '@/components/QuizScreen/ChoiceKey';
 import { Key } from '@/components/ui/Key';
 import { keyRowStyles, RevealKeys } from '@/components/ui/RevealKeys';
+import type { DeviceLayout } from '@/domain/deviceLayout';
 import type { QuizQuestion } from '@/domain/quiz';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
@@ -18,23 +19,31 @@ import { spacing } from '@/theme/metrics';
 const MIN_COLUMN_WINDOW_HEIGHT = 800;
 const MIN_COLUMN_HALF_HEIGHT = 380;
 
+const MIN_LARGE_HALF_HEIGHT = 600;
+
+function getChoiceSize({ height, regions }: DeviceLayout): ChoiceSize {
+  if (!regions) return height >= MIN_COLUMN_WINDOW_HEIGHT ? 'regular' : 'halfWidth';
+  if (regions.second.height >= MIN_LARGE_HALF_HEIGHT) return 'large';
+  return regions.second.height >= MIN_COLUMN_HALF_HEIGHT ? 'regular' : 'halfWidth';
+}
+
 function getChoiceStatus({ creatureId, selectedId }: QuizQuestion, choiceId: number, isSpoken: boolean): ChoiceStatus {
   if (selectedId === null) return isSpoken ? 'spoken' : 'open';
   if (choiceId === creatureId) return 'correct';
   return choiceId === selectedId ? 'wrong' : 'unselected';
 }
 
-/** The four choices, above a row that never moves under them, so that a double tap cannot reach another key. */
+/** The choices keep their positions after an answer, so the second tap of a double tap reaches no other key. */
 export function QuizKeys({ question }: { question: QuizQuestion }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { height, regions } = useDeviceLayout();
+  const layout = useDeviceLayout();
   const { speak, stop } = useSpeech();
   const reportReveal = useRevealFeedback();
   const isSpeaking = useNarratorValue((state) => state.isSpeaking);
   const spokenIndex = useNarratorValue((state) => state.utteranceIndex);
   const { creatureId, choiceIds, selectedId } = question;
-  const isColumn = regions ? regions.second.height >= MIN_COLUMN_HALF_HEIGHT : height >= MIN_COLUMN_WINDOW_HEIGHT;
+  const size = getChoiceSize(layout);
   const readText = t(isSpeaking ? 'dex.stopReading' : 'games.readChoices');
 
   function handleAnswer(choiceId: number): void {
@@ -54,13 +63,13 @@ export function QuizKeys({ question }: { question: QuizQuestion }): ReactElement
 
   return (
     <>
-      <View style={[styles.choices, !isColumn && styles.grid, regions && styles.splitChoices]}>
+      <View style={[styles.choices, size === 'halfWidth' && styles.grid, layout.regions && styles.splitChoices]}>
         {choiceIds.map((choiceId, index) => (
           <ChoiceKey
             key={choiceId}
             creatureId={choiceId}
             status={getChoiceStatus(question, choiceId, index === spokenIndex)}
-            isHalfWidth={!isColumn}
+            size={size}
             onPress={() => handleAnswer(choiceId)}
           />
         ))}

@@ -37,7 +37,7 @@ export function RevealScreen({ creatureId, verdict }: RevealScreenProps): ReactE
   const [{ height }, handleLayout] = useMeasuredSize();
   const creature = getCreature(creatureId);
   const rayColor = getRayColor(creature, verdict);
-  const isShort = height < MIN_STACKED_HEIGHT;
+  const isShort = height > 0 && height < MIN_STACKED_HEIGHT;
 
   return (
     <View onLayout={handleLayout} style={[styles.screen, isShort && styles.shortScreen]}>

@@ -15,6 +15,9 @@ interface ScoreDisplayProps {
   isRecord?: boolean;
 }
 
+/** Three large digits would truncate the label. */
+const MAX_LARGE_VALUE = 99;
+
 /** A counter on a small green display. It shares the width of a row. */
 export function ScoreDisplay({ icon, label, value, isRecord = false }: ScoreDisplayProps): ReactElement {
   const color = isRecord ? gameColors.record : displayColors.text;
@@ -29,7 +32,7 @@ export function ScoreDisplay({ icon, label, value, isRecord = false }: ScoreDisp
       >
         {label}
       </AppText>
-      <AppText variant="largeNumber" color={color}>
+      <AppText variant={value > MAX_LARGE_VALUE ? 'number' : 'largeNumber'} color={color}>
         {value}
       </AppText>
     </Display>

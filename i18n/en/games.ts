@@ -2,7 +2,7 @@ export const games = {
   best: 'Best',
   openEntry: 'See entry',
   answer: 'It’s {{name}}!',
-  verdicts: { correct: 'Correct!', record: 'New record!', wrong: 'Not this time', gaveUp: 'Mystery solved' },
+  verdicts: { correct: 'Correct!', record: 'New record!', wrong: 'Not this time', gaveUp: 'Good try' },
 
   streak: 'Streak',
   silhouette: 'A mystery silhouette',

@@ -4,7 +4,7 @@ export const games: typeof english = {
   best: 'Récord',
   openEntry: 'Ver ficha',
   answer: '¡Es {{name}}!',
-  verdicts: { correct: '¡Correcto!', record: '¡Nuevo récord!', wrong: 'Esta vez no', gaveUp: 'Misterio resuelto' },
+  verdicts: { correct: '¡Correcto!', record: '¡Nuevo récord!', wrong: 'Esta vez no', gaveUp: 'Buen intento' },
 
   streak: 'Racha',
   silhouette: 'Una silueta misteriosa',

@@ -4,7 +4,7 @@ export const games: typeof english = {
   best: 'Record',
   openEntry: 'Scheda',
   answer: 'È {{name}}!',
-  verdicts: { correct: 'Esatto!', record: 'Nuovo record!', wrong: 'Non stavolta', gaveUp: 'Mistero svelato' },
+  verdicts: { correct: 'Esatto!', record: 'Nuovo record!', wrong: 'Non stavolta', gaveUp: 'Ci hai provato' },
 
   streak: 'Serie',
   silhouette: 'Una sagoma misteriosa',
