@@ -12,7 +12,7 @@ import type { IconName } from '@/types/icon';
 interface LensShutterProps {
   isOpen: boolean;
   /** Shown in the aperture of the closed shutter. */
-  icon: IconName | null;
+  icon: IconName;
 }
 
 const BLADE_COUNT = 8;
@@ -67,8 +67,10 @@ export function LensShutter({ isOpen, icon }: LensShutterProps): ReactElement {
             <Path key={path} d={path} fill={fill} stroke={keyColors.dark.edge} strokeWidth={0.6} />
           ))}
         </Svg>
+        <View style={styles.layer}>
+          <Icon name={icon} size={Math.max(Math.round(width * 0.17), 1)} color={lensColors.core} />
+        </View>
       </Animated.View>
-      {icon && <Icon name={icon} size={Math.max(Math.round(width * 0.17), 1)} color={lensColors.core} />}
     </View>
   );
 }

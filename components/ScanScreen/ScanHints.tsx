@@ -6,7 +6,7 @@ import { DisplayMessage } from '@/components/ScanScreen/DisplayMessage';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { displayColors } from '@/theme/colors';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 const SUBJECTS = [
   { name: 'card', icon: 'cards' },
@@ -23,9 +23,7 @@ export function ScanHints(): ReactElement {
       <View style={styles.subjects}>
         {SUBJECTS.map(({ name, icon }) => (
           <View key={name} style={styles.subject}>
-            <View style={styles.tile}>
-              <Icon name={icon} size={30} color={displayColors.accent} />
-            </View>
+            <Icon name={icon} size={40} color={displayColors.accent} />
             <AppText variant="caption" color={displayColors.unspoken} numberOfLines={1}>
               {t(`scan.subjects.${name}`)}
             </AppText>
@@ -39,5 +37,4 @@ export function ScanHints(): ReactElement {
 const styles = StyleSheet.create({
   subjects: { flexDirection: 'row', width: '100%', maxWidth: 340 },
   subject: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  tile: { padding: spacing.md, borderRadius: radii.display, backgroundColor: displayColors.unlit },
 });

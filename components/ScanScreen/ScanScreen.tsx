@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraPreview } from '@/components/ScanScreen/CameraPreview';
@@ -20,10 +21,12 @@ import { useOuterDisplayLight } from '@/hooks/useOuterDisplayLight';
 import { useScanLoop } from '@/hooks/useScanLoop';
 import type { StillCamera } from '@/services/frameSource';
 import type { ScanFailure } from '@/services/scanLoop';
+import { spacing } from '@/theme/metrics';
 import { playHaptic } from '@/utils/haptics';
 
 /** The share of a portrait phone's height that the results take. */
 const PORTRAIT_RESULTS_RATIO = 0.44;
+const MIN_RESULTS_HEIGHT = 300;
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +62,9 @@ export function ScanScreen(): ReactElement {
 
   return (
     <SplitScreen
-      portraitSecondStyle={{ height: height * PORTRAIT_RESULTS_RATIO + insets.bottom / 2 }}
+      portraitSecondStyle={{
+        height: Math.max(height * PORTRAIT_RESULTS_RATIO, MIN_RESULTS_HEIGHT) + insets.bottom / 2,
+      }}
       first={
         <>
           <ScreenHeader title={t('scan.title')} actions={isScanning && torchButton} />
@@ -68,20 +73,24 @@ export function ScanScreen(): ReactElement {
               <CameraPreview ref={readyCamera} isTorchOn={isTorchOn} onError={() => setFailure('camera')} />
             )}
             {scan && !scan.hold && <ScanSweep />}
-            <LensShutter isOpen={scan !== null} icon={problem && PROBLEM_ICONS[problem]} />
+            <LensShutter isOpen={scan !== null} icon={problem ? PROBLEM_ICONS[problem] : 'dots-horizontal'} />
           </LensFrame>
         </>
       }
       second={
-        <>
+        <View style={styles.results}>
           {problem ? (
             <ProblemPanel problem={problem} onRetry={() => setFailure(null)} />
           ) : (
             <ResultPanel scan={scan} onOpen={openEntry} />
           )}
           <PrivacyNote />
-        </>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  results: { flex: 1, maxHeight: 480, marginVertical: 'auto', gap: spacing.sm },
+});

@@ -3,7 +3,7 @@ export const scan = {
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   privacy: 'Nothing is saved or sent',
-  hint: 'Fill the lens with one Pokémon and keep it steady.',
+  hint: 'Fill the lens with one Pokémon.\nKeep your phone steady.',
   subjects: { card: 'Cards', toy: 'Toys', drawing: 'Drawings', picture: 'Pictures' },
   status: {
     starting: 'Warming up the lens…',

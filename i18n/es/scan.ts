@@ -5,7 +5,7 @@ export const scan: typeof english = {
   torchOn: 'Encender la linterna',
   torchOff: 'Apagar la linterna',
   privacy: 'No se guarda ni se envía nada',
-  hint: 'Llena la lente con un solo Pokémon y no te muevas.',
+  hint: 'Encuadra un solo Pokémon.\nNo muevas el teléfono.',
   subjects: { card: 'Cartas', toy: 'Juguetes', drawing: 'Dibujos', picture: 'Fotos' },
   status: {
     starting: 'Preparando la lente…',

@@ -5,7 +5,7 @@ export const scan: typeof english = {
   torchOn: 'Accendi la torcia',
   torchOff: 'Spegni la torcia',
   privacy: 'Non viene salvato né inviato nulla',
-  hint: 'Riempi la lente con un solo Pokémon e non muoverti.',
+  hint: 'Inquadra un solo Pokémon.\nTieni fermo il telefono.',
   subjects: { card: 'Carte', toy: 'Giochi', drawing: 'Disegni', picture: 'Foto' },
   status: {
     starting: 'Preparo la lente…',
