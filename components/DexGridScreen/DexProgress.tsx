@@ -23,7 +23,7 @@ export function DexProgress({ dex }: { dex: RegionalDex }): ReactElement {
       style={styles.progress}
     >
       <View style={styles.labels}>
-        <AppText variant="label" color={colors.textSecondary} numberOfLines={1} style={styles.game}>
+        <AppText variant="label" color={colors.textSecondary} numberOfLines={2} style={styles.game}>
           {gameName}
         </AppText>
         <AppText variant="number">{text}</AppText>
@@ -35,6 +35,6 @@ export function DexProgress({ dex }: { dex: RegionalDex }): ReactElement {
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs + 2, paddingHorizontal: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   game: { flex: 1 },
 });

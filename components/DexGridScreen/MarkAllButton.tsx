@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { getBadgeArt } from '@/assets/badges';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -32,6 +32,8 @@ export function MarkAllButton({ dex, entries }: MarkAllButtonProps): ReactElemen
   const [unconfirmedIds, setUnconfirmedIds] = useState<number[] | null>(null);
 
   function handlePress(): void {
+    // The keyboard would cover the Undo toast.
+    Keyboard.dismiss();
     const state = store.getState();
     const missingIds = entries.map(({ creatureId }) => creatureId).filter((id) => !selectIsCaught(state, dex.id, id));
     const completesDex = selectCaughtCount(state, dex.id) + missingIds.length === dex.entries.length;

@@ -58,7 +58,8 @@ export function MatchupRow({ matchup, isExpanded, onPress }: MatchupRowProps): R
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
-  typeCell: { flex: 1, alignItems: 'flex-start' },
+  // A long type name may use the blank side of the first count.
+  typeCell: { flex: 1, marginRight: -spacing.md, alignItems: 'flex-start' },
   countCell: { width: COUNT_COLUMN_WIDTH, alignItems: 'center' },
   flag: {
     paddingHorizontal: spacing.sm + 2,

@@ -12,13 +12,14 @@ export function TrackerTotal({ style }: { style: StyleProp<ViewStyle> }): ReactE
   const { t } = useTranslation();
   const caughtCount = useAppSelector(selectDistinctCaughtCount);
   const trophyCount = useAppSelector(selectTrophies).length;
-  const captionParts = [t(caughtCount > 0 ? 'collection.tracker.caughtAnywhere' : 'collection.tracker.firstUse')];
+  const isFirstUse = caughtCount === 0 && trophyCount === 0;
+  const captionParts = [t(isFirstUse ? 'collection.tracker.firstUse' : 'collection.tracker.caughtAnywhere')];
   if (trophyCount > 0) captionParts.push(t('collection.tracker.trophyCount', { count: trophyCount }));
   return (
     <ProgressSummary
       amount={caughtCount}
       total={CREATURE_COUNT}
-      caption={captionParts.join(' · ')}
+      caption={captionParts.join('\u00A0· ')}
       icon="check-bold"
       style={style}
     />

@@ -20,7 +20,7 @@ import { selectTrophies } from '@/redux/collection/slice';
 import { spacing } from '@/theme/metrics';
 import type { Trophy } from '@/types/collection';
 
-const MIN_TILE_WIDTH = 114;
+const MIN_TILE_WIDTH = 160;
 
 export function TrophiesScreen(): ReactElement {
   const { t } = useTranslation();

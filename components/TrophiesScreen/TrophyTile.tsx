@@ -37,17 +37,11 @@ export function TrophyTile({ dex, trophy, onPress, style }: TrophyTileProps): Re
       onPress={onPress}
       style={[cardStyles.card, styles.tile, trophy && styles.earnedTile, style]}
     >
-      <PixelArtImage art={getBadgeArt(dex.id)} size={72} isSilhouette={!trophy} />
-      <AppText variant="label" align="center" maxFontSizeMultiplier={1.15}>
+      <PixelArtImage art={getBadgeArt(dex.id)} size={96} isSilhouette={!trophy} />
+      <AppText variant="heading" align="center">
         {dex.name[language]}
       </AppText>
-      <AppText
-        variant="caption"
-        color={colors.textSecondary}
-        align="center"
-        maxFontSizeMultiplier={1}
-        style={styles.game}
-      >
+      <AppText variant="caption" color={colors.textSecondary} align="center" style={styles.game}>
         {dex.gameName[language]}
       </AppText>
       <AppText
@@ -66,8 +60,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm + 2,
     borderWidth: 2,
     borderColor: colors.surface,
   },

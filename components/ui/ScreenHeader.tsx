@@ -22,7 +22,15 @@ export function ScreenHeader({ title, actions, onBack = navigateBack }: ScreenHe
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" accessibilityLabel={t('common.back')} onPress={onBack} />
-      <AppText variant="title" color={palette.text} role="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="title"
+        color={palette.text}
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}
