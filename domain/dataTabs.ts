@@ -44,17 +44,16 @@ export interface MatchupGroup {
   matchups: { type: CreatureType; multiplier: number }[];
 }
 
-export interface EncounterContent {
-  location: string;
-  method: string;
-  levels: string;
+export interface LocationContent {
+  name: string;
+  encounters: { method: string; levels: string }[];
 }
 
 export interface GameContent {
   gameSlug: string;
   name: string;
-  placeCountText: string;
-  encounters: EncounterContent[];
+  locationCountText: string;
+  locations: LocationContent[];
 }
 
 const MATCHUP_GROUPS = [
@@ -126,20 +125,22 @@ export function buildLocations({ id }: Creature, language: Language, t: TFunctio
   // A creature can have 1,904 rows but few distinct methods, and a `t` call costs far more than a map lookup.
   const methodNames = new Map<string, string>();
   const levelAbbreviation = t('data.levelAbbreviation');
-  return getEncounters(id).map(({ gameSlug, gameName, encounters }) => ({
-    gameSlug,
-    name: gameName[language],
-    placeCountText: t('data.locations.placeCount', {
-      count: new Set(encounters.map((encounter) => encounter.locationName.en)).size,
-    }),
-    encounters: encounters.map(({ locationName, method, minLevel, maxLevel }) => {
+  return getEncounters(id).map(({ gameSlug, gameName, encounters }) => {
+    const locations = new Map<string, LocationContent>();
+    for (const { locationName, method, minLevel, maxLevel } of encounters) {
+      const name = locationName[language];
+      const location = locations.get(name) ?? { name, encounters: [] };
       const methodName = methodNames.get(method) ?? t(`data.encounterMethods.${method}`);
+      const levelRange = minLevel === maxLevel ? minLevel : `${minLevel}–${maxLevel}`;
+      location.encounters.push({ method: methodName, levels: `${levelAbbreviation} ${levelRange}` });
+      locations.set(name, location);
       methodNames.set(method, methodName);
-      return {
-        location: locationName[language],
-        method: methodName,
-        levels: `${levelAbbreviation} ${minLevel === maxLevel ? minLevel : `${minLevel}–${maxLevel}`}`,
-      };
-    }),
-  }));
+    }
+    return {
+      gameSlug,
+      name: gameName[language],
+      locationCountText: t('data.locations.count', { count: locations.size }),
+      locations: [...locations.values()],
+    };
+  });
 }

@@ -50,7 +50,7 @@ test('reaches the oldest of Magikarp’s games and expands it', async ({ page })
   }).toPass();
   await oldestGame.click();
 
-  await expect(page.getByTestId('encounter').filter({ hasText: 'Old Rod' }).first()).toBeAttached();
+  await expect(page.getByTestId('location').filter({ hasText: 'Old Rod' }).first()).toBeAttached();
 });
 
 for (const device of ['phone', 'flip']) {

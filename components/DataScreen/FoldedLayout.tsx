@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { TabKeys } from '@/components/DataScreen/TabKeys';
 import { TabPager } from '@/components/DataScreen/TabPager';
 import type { DataLayoutProps } from '@/components/DataScreen/tabs';
+import { FavouriteButton } from '@/components/DexScreen/FavouriteButton';
 import { Bezel } from '@/components/ui/Bezel';
 import { CreatureScreen } from '@/components/ui/CreatureScreen';
 import { Key } from '@/components/ui/Key';
@@ -30,7 +31,7 @@ export function FoldedLayout({ creature, onStep, ...selection }: DataLayoutProps
         <>
           <LensHeader onLensPress={() => router.navigate('/scan')}>
             <Bezel>
-              <CreatureScreen creature={creature} />
+              <CreatureScreen creature={creature} action={<FavouriteButton creature={creature} />} />
             </Bezel>
           </LensHeader>
           <View style={styles.keyRow}>

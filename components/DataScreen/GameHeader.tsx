@@ -16,10 +16,10 @@ interface GameHeaderProps {
   onPress: () => void;
 }
 
-export function GameHeader({ game: { name, placeCountText }, isExpanded, onPress }: GameHeaderProps): ReactElement {
+export function GameHeader({ game: { name, locationCountText }, isExpanded, onPress }: GameHeaderProps): ReactElement {
   return (
     <HapticPressable
-      accessibilityLabel={`${name}, ${placeCountText}`}
+      accessibilityLabel={`${name}, ${locationCountText}`}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={[styles.header, isExpanded && styles.expandedHeader]}
@@ -28,7 +28,7 @@ export function GameHeader({ game: { name, placeCountText }, isExpanded, onPress
       <AppText variant="heading" style={styles.name}>
         {name}
       </AppText>
-      <TabCaption text={placeCountText} />
+      <TabCaption text={locationCountText} />
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} />
     </HapticPressable>
   );

@@ -3,26 +3,26 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EncounterRow } from '@/components/DataScreen/EncounterRow';
 import { GameHeader } from '@/components/DataScreen/GameHeader';
+import { LocationRow } from '@/components/DataScreen/LocationRow';
 import { TabCaption } from '@/components/DataScreen/TabCaption';
-import type { EncounterContent, GameContent } from '@/domain/dataTabs';
+import type { GameContent, LocationContent } from '@/domain/dataTabs';
 import { useSheetContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
 
 type ListItem = { key: string } & (
   | { kind: 'game'; game: GameContent; isExpanded: boolean }
-  | { kind: 'encounter'; encounter: EncounterContent; isLast: boolean }
+  | { kind: 'location'; location: LocationContent; isLast: boolean }
 );
 
 /** The newest games start expanded until their rows exceed this count, so that the list of games stays in view. */
-const MAX_INITIAL_ROW_COUNT = 8;
+const MAX_INITIAL_ROW_COUNT = 6;
 
 function getInitiallyExpandedSlugs(games: readonly GameContent[]): string[] {
   const slugs: string[] = [];
   let rowCount = 0;
-  for (const { gameSlug, encounters } of games) {
-    rowCount += encounters.length;
+  for (const { gameSlug, locations } of games) {
+    rowCount += locations.length;
     if (rowCount > MAX_INITIAL_ROW_COUNT) break;
     slugs.push(gameSlug);
   }
@@ -32,17 +32,17 @@ function getInitiallyExpandedSlugs(games: readonly GameContent[]): string[] {
 function listItems(games: readonly GameContent[], expandedSlugs: readonly string[]): ListItem[] {
   return games.flatMap((game): ListItem[] => {
     const isExpanded = expandedSlugs.includes(game.gameSlug);
-    const encounterItems = (isExpanded ? game.encounters : []).map((encounter, index, { length }): ListItem => ({
-      kind: 'encounter',
+    const locationItems = (isExpanded ? game.locations : []).map((location, index, { length }): ListItem => ({
+      kind: 'location',
       key: `${game.gameSlug}:${index}`,
-      encounter,
+      location,
       isLast: index === length - 1,
     }));
-    return [{ kind: 'game', key: game.gameSlug, game, isExpanded }, ...encounterItems];
+    return [{ kind: 'game', key: game.gameSlug, game, isExpanded }, ...locationItems];
   });
 }
 
-/** A virtualised list of encounters under one collapsible header per game. */
+/** A virtualised list of locations under one collapsible header per game. */
 export function LocationList({ games }: { games: readonly GameContent[] }): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useSheetContentStyle();
@@ -64,7 +64,7 @@ export function LocationList({ games }: { games: readonly GameContent[] }): Reac
         item.kind === 'game' ? (
           <GameHeader game={item.game} isExpanded={item.isExpanded} onPress={() => handleToggle(item.game.gameSlug)} />
         ) : (
-          <EncounterRow encounter={item.encounter} isLast={item.isLast} />
+          <LocationRow location={item.location} isLast={item.isLast} />
         )
       }
       ListHeaderComponent={<TabCaption text={t('data.locations.coverage')} />}

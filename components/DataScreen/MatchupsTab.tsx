@@ -31,7 +31,7 @@ export function MatchupsTab(): ReactElement {
             </AppText>
             <View style={styles.grid}>
               {matchups.map(({ type, multiplier }) => (
-                <View key={type} style={[styles.column, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
+                <View key={type} style={[styles.column, { minWidth: `${Math.floor(1000 / columnCount) / 10}%` }]}>
                   <MatchupCell type={type} multiplier={multiplier} />
                 </View>
               ))}

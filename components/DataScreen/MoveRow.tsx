@@ -57,14 +57,14 @@ export function MoveRow({ move }: { move: MoveContent }): ReactElement {
 /** Exported so that the table's headings align with its rows. */
 export const moveColumnStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  level: { minWidth: 36, alignItems: 'center', marginRight: spacing.sm },
+  level: { minWidth: 32, alignItems: 'center', marginRight: spacing.xs },
   move: { flex: 1, gap: 3 },
-  number: { minWidth: 42, alignItems: 'flex-end' },
+  number: { minWidth: 36, marginLeft: spacing.xs, alignItems: 'flex-end' },
 });
 
 const styles = StyleSheet.create({
   separator: { borderTopWidth: 1, borderTopColor: colors.border },
-  levelBadge: { height: 36, justifyContent: 'center', borderRadius: radii.key, backgroundColor: colors.background },
+  levelBadge: { height: 32, justifyContent: 'center', borderRadius: radii.key, backgroundColor: colors.background },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm - 2 },
   typeChip: { minHeight: 22 },
 });

@@ -15,6 +15,8 @@ import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const SCREEN_HEIGHT = 148;
+const SHORT_SCREEN_HEIGHT = 128;
 
 /** The creature on the case and the tabs on a sheet: above each other in portrait, side by side in landscape. */
 export function PhoneLayout({ creature, onStep, ...selection }: DataLayoutProps): ReactElement {
@@ -27,7 +29,7 @@ export function PhoneLayout({ creature, onStep, ...selection }: DataLayoutProps)
     paddingRight: (isSideBySide ? 0 : insets.right) + spacing.edge,
     paddingBottom: (isSideBySide ? insets.bottom : 0) + spacing.md,
   };
-  const portraitScreenStyle = height < SHORT_WINDOW_HEIGHT ? styles.shortScreen : styles.portraitScreen;
+  const portraitScreenHeight = height < SHORT_WINDOW_HEIGHT ? SHORT_SCREEN_HEIGHT : SCREEN_HEIGHT;
 
   return (
     <CaseSurface style={isSideBySide && styles.row}>
@@ -41,8 +43,12 @@ export function PhoneLayout({ creature, onStep, ...selection }: DataLayoutProps)
             </>
           }
         />
-        <View style={[styles.screen, isSideBySide ? styles.landscapeScreen : portraitScreenStyle]}>
-          <CreatureScreen creature={creature} hasMeasurements={false} />
+        <View style={[styles.screen, isSideBySide && styles.landscapeScreen]}>
+          <CreatureScreen
+            creature={creature}
+            hasMeasurements={false}
+            minHeight={isSideBySide ? undefined : portraitScreenHeight}
+          />
         </View>
       </View>
       <View
@@ -63,8 +69,6 @@ const styles = StyleSheet.create({
   creatureArea: { gap: spacing.xs },
   creatureColumn: { width: '37%' },
   screen: { overflow: 'hidden', borderWidth: 2, borderColor: colors.textPrimary, borderRadius: radii.card },
-  portraitScreen: { height: 152 },
-  shortScreen: { height: 132 },
   landscapeScreen: { flex: 1 },
   sheet: {
     flex: 1,

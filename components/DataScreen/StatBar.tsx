@@ -17,7 +17,7 @@ interface StatBarProps {
   index: number;
 }
 
-const TEXT_COLUMN_WIDTH = 104;
+const TEXT_COLUMN_WIDTH = 110;
 const BAR_HEIGHT = 11;
 
 export function StatBar({ label, value, maxValue, index }: StatBarProps): ReactElement {

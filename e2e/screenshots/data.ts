@@ -13,6 +13,7 @@ function selectTab(name) {
 }
 
 defineScreenshot('data-stats', { url: '/data?id=6' });
+defineScreenshot('data-invalid-id', { url: '/data?id=abc', devices: ['small'] });
 defineScreenshot('data-abilities', { url: '/data?id=133', prepare: selectTab('Abilities') });
 defineScreenshot('data-moves', { url: '/data?id=6', prepare: selectTab('Moves') });
 defineScreenshot('data-evolutions', { url: '/data?id=133', prepare: selectTab('Evolutions') });

@@ -64,8 +64,8 @@ export const data = {
     footnote: 'Abilities are not counted.',
   },
   locations: {
-    placeCount_one: '{{count}} place',
-    placeCount_other: '{{count}} places',
+    count_one: '{{count}} place',
+    count_other: '{{count}} places',
     coverage: 'Covers the games up to Sword / Shield.',
     noneTitle: 'No location data',
     evolveHint: 'You can get it by evolving {{name}}.',

@@ -65,8 +65,8 @@ export const data: typeof english = {
     footnote: 'No se tienen en cuenta las habilidades.',
   },
   locations: {
-    placeCount_one: '{{count}} lugar',
-    placeCount_other: '{{count}} lugares',
+    count_one: '{{count}} lugar',
+    count_other: '{{count}} lugares',
     coverage: 'Incluye los juegos hasta Espada / Escudo.',
     noneTitle: 'Sin datos de ubicación',
     evolveHint: 'Puedes conseguirlo evolucionando a {{name}}.',

@@ -11,7 +11,7 @@ export const data: typeof english = {
     moves: 'Mosse',
     evolutions: 'Evoluzioni',
     matchups: 'Debolezze',
-    locations: 'Dove trovarlo',
+    locations: 'Luoghi',
   },
   stats: {
     names: {
@@ -65,8 +65,8 @@ export const data: typeof english = {
     footnote: 'Le abilità non sono considerate.',
   },
   locations: {
-    placeCount_one: '{{count}} luogo',
-    placeCount_other: '{{count}} luoghi',
+    count_one: '{{count}} luogo',
+    count_other: '{{count}} luoghi',
     coverage: 'Include i giochi fino a Spada / Scudo.',
     noneTitle: 'Nessun dato sui luoghi',
     evolveHint: 'Puoi ottenerlo facendo evolvere {{name}}.',

@@ -64,7 +64,7 @@ it('keeps the English name of an untranslated location and translates its method
   const red = buildLocations(getCreature(150), 'es', getFixedT('es')).find((game) => game.gameSlug === 'red');
   expect(red).toMatchObject({
     name: 'Rojo',
-    placeCountText: '1 lugar',
-    encounters: [{ location: 'Cerulean Cave', method: 'Espera en un punto fijo', levels: 'Nv. 70' }],
+    locationCountText: '1 lugar',
+    locations: [{ name: 'Cerulean Cave', encounters: [{ method: 'Espera en un punto fijo', levels: 'Nv. 70' }] }],
   });
 });

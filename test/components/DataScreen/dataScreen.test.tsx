@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { getFixedT } from 'i18next';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getAbilityDescription } from '@/catalog/abilities';
-import { getEncounters } from '@/catalog/encounters';
+import { getCreature } from '@/catalog/creatures';
 import { getEntryText } from '@/catalog/entryText';
+import { buildLocations } from '@/domain/dataTabs';
 import { advanceTime, LANDSCAPE, press, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
 
 async function openTab(name, id, options = {}) {
@@ -177,7 +179,7 @@ describe('Where to find', () => {
     await openTab('Where to find, needs Plus', 150);
 
     expect(screen.getByRole('button', { name: 'Unlock Plus' })).toBeOnTheScreen();
-    expect(screen.queryByTestId('encounter')).toBeNull();
+    expect(screen.queryByTestId('location')).toBeNull();
   });
 
   it('shows the location, method and levels under the game', async () => {
@@ -189,12 +191,14 @@ describe('Where to find', () => {
   });
 
   it('renders only the visible rows of an expanded game of Magikarp’s', async () => {
-    const game = getEncounters(129).find(({ gameSlug }) => gameSlug === 'sword');
     await openTab('Where to find', 129, { hasPlus: true });
+    const games = buildLocations(getCreature(129), 'en', getFixedT('en'));
+    const { name, locations } = games.find(({ gameSlug }) => gameSlug === 'sword');
 
-    await press(/^Sword, /);
+    await press(`${name}, ${locations.length} places`);
 
-    expect(screen.getAllByTestId('encounter').length).toBeLessThan(game.encounters.length);
+    expect(screen.getByText(locations[0].name)).toBeOnTheScreen();
+    expect(screen.queryByText(locations.at(-1).name)).toBeNull();
   });
 
   it('offers the earlier stage of a creature without location data', async () => {
