@@ -35,6 +35,13 @@ export function Measurements({ creature: { heightDm, weightHg } }: { creature: C
 }
 
 const styles = StyleSheet.create({
-  measurements: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.md },
+  measurements: {
+    flexGrow: 1,
+    flexBasis: 84,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   value: { lineHeight: 15, letterSpacing: -0.5 },
 });
