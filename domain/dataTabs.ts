@@ -13,12 +13,12 @@ import { type Creature, CREATURE_TYPES, type CreatureType, type Language, STAT_K
 import type { EvolutionNode } from '@/types/evolution';
 import type { Move } from '@/types/move';
 
-export interface StatsContent {
+interface StatsContent {
   rows: { label: string; value: number }[];
   total: number;
 }
 
-export interface AbilityContent {
+interface AbilityContent {
   name: string;
   description: string;
   isHidden: boolean;
@@ -39,7 +39,7 @@ export interface StageContent {
   children: StageContent[];
 }
 
-export interface MatchupGroup {
+interface MatchupGroup {
   title: string;
   matchups: { type: CreatureType; multiplier: number }[];
 }

@@ -41,7 +41,7 @@ export const REGIONS = [
 export type Region = (typeof REGIONS)[number];
 
 export const STAT_KEYS = ['hp', 'atk', 'def', 'spa', 'spd', 'spe'] as const;
-export type StatKey = (typeof STAT_KEYS)[number];
+type StatKey = (typeof STAT_KEYS)[number];
 export type BaseStats = Readonly<Record<StatKey, number>>;
 
 export interface CreatureAbility {

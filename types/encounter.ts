@@ -66,7 +66,7 @@ export const ENCOUNTER_METHODS = [
   'ground-ambush',
   'sky-ambush',
 ] as const;
-export type EncounterMethod = (typeof ENCOUNTER_METHODS)[number];
+type EncounterMethod = (typeof ENCOUNTER_METHODS)[number];
 
 export interface Encounter {
   readonly locationName: LocalizedText;

@@ -8,18 +8,21 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { buildMatchups } from '@/domain/dataTabs';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useCurrentCreature } from '@/hooks/useSettings';
 import { spacing } from '@/theme/metrics';
 
-const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 155;
+const MIN_COLUMN_WIDTH = 148;
+/** Two columns, until the card is measured. */
+const INITIAL_CARD_SIZE = { width: 2 * MIN_COLUMN_WIDTH, height: 0 };
 
 export function MatchupsTab(): ReactElement {
   const { t } = useTranslation();
   const creature = useCurrentCreature();
-  const [{ width }, handleLayout] = useMeasuredSize();
-  const columnCount = Math.max(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
+  const [{ width }, handleLayout] = useMeasuredSize(INITIAL_CARD_SIZE);
+  const fontScale = useFontScale();
+  const columnCount = Math.max(Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)), 1);
   return (
     <SheetScrollView key={creature.id}>
       <TabCaption text={t('data.matchups.caption')} />

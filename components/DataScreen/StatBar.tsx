@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { durations, springConfig } from '@/theme/motion';
 import { getStatColor } from '@/theme/statColors';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 interface StatBarProps {
   label: string;
@@ -21,7 +21,7 @@ const TEXT_COLUMN_WIDTH = 110;
 const BAR_HEIGHT = 11;
 
 export function StatBar({ label, value, maxValue, index }: StatBarProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const fraction = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${Math.max(fraction.get(), 0) * 100}%` }));
 
