@@ -46,8 +46,8 @@ function findControls() {
   return { hasControls: controls.length > 0, labelsOnFold: controlsOnFold.map((element) => element.ariaLabel) };
 }
 
-async function expectClearFolds(page) {
-  for (const { viewport, ...settings } of FOLDS) {
+async function expectClearFolds(page, folds = FOLDS) {
+  for (const { viewport, ...settings } of folds) {
     await page.setViewportSize(viewport);
     await configureFold(page, settings);
     await expect
@@ -61,6 +61,18 @@ for (const url of ['/dex', '/data?id=133', '/quiz', '/clues']) {
     await openApp(page, url);
 
     await expectClearFolds(page);
+  });
+}
+
+// Lists scroll vertically, so their rows necessarily pass over a horizontal fold.
+for (const url of ['/browse', '/tracker', '/tracker/1', '/trophies', '/team', '/settings']) {
+  test(`no control of ${url} intersects a vertical fold, centred or not`, async ({ page }) => {
+    await openApp(page, url, { hasPlus: true });
+
+    await expectClearFolds(
+      page,
+      FOLDS.filter(({ device }) => device === 'book'),
+    );
   });
 }
 

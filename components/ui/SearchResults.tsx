@@ -8,7 +8,7 @@ import { CreatureRow } from '@/components/ui/CreatureRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
-import { useSheetContentStyle } from '@/hooks/useSheetContentStyle';
+import { useGridContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
 import type { Creature } from '@/types/creature';
 
@@ -21,7 +21,7 @@ interface SearchResultsProps {
 export const SearchResults = memo(function SearchResults({ results, onSelect }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { isSideBySide } = useDeviceLayout();
-  const contentStyle = useSheetContentStyle(spacing.xs);
+  const contentStyle = useGridContentStyle(spacing.xs);
 
   if (results === null || results.length === 0) {
     return (

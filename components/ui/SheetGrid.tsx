@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { useSheetContentStyle } from '@/hooks/useSheetContentStyle';
+import { useGridContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
 
 interface SheetGridProps<Item> extends FlashListProps<Item> {
@@ -17,7 +17,7 @@ export function SheetGrid<Item>({
   isFiltered = false,
   ...listProps
 }: SheetGridProps<Item>): ReactElement {
-  const contentStyle = useSheetContentStyle(cellMargin);
+  const contentStyle = useGridContentStyle(cellMargin);
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
