@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   leadingBadge: { left: spacing.md, transform: [{ translateY: -2 }] },
-  cornerBadge: { top: -spacing.sm, left: spacing.xs },
+  cornerBadge: { top: -spacing.md, left: 0 },
 });

@@ -55,5 +55,4 @@ defineCluesScreenshot('clues-gave-up-spanish-silver-large-text', {
   settings: { lang: 'es', caseColor: 'silver' },
   hasPlus: true,
   fontScale: 1.3,
-  devices: ['small', 'phone', 'landscape'],
 });

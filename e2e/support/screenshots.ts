@@ -22,7 +22,12 @@ export const DEVICES = {
 /** A browser has no system font scale, so each text node's size is multiplied as it appears. */
 function installFontScale(scale) {
   const scaledElements = new WeakSet();
-  new MutationObserver(() => {
+  new MutationObserver((mutations) => {
+    // A new class can mean a new text variant, whose size must be read again.
+    for (const { type, target } of mutations) {
+      if (type !== 'attributes' || !scaledElements.delete(target)) continue;
+      for (const property of ['fontSize', 'lineHeight']) target.style[property] = '';
+    }
     for (const element of document.querySelectorAll('[dir="auto"], input')) {
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
       if (scaledElements.has(element) || /material|Silkscreen_700/i.test(fontFamily)) continue;
@@ -30,7 +35,7 @@ function installFontScale(scale) {
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
-  }).observe(document, { childList: true, subtree: true });
+  }).observe(document, { attributeFilter: ['class'], childList: true, subtree: true });
 }
 
 async function hideDevPanel(page) {
