@@ -12,10 +12,15 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SearchSheetScreen } from '@/components/ui/SearchSheetScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CATCH_FILTERS } from '@/domain/dexEntries';
+import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { NO_CRITERIA, useDexEntries } from '@/hooks/useDexEntries';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useLanguage } from '@/hooks/useSettings';
 import { spacing } from '@/theme/metrics';
 import type { RegionalDex } from '@/types/creature';
+
+/** In a shorter window, the keyboard and the controls together leave no room for search results. */
+const MIN_HEIGHT_FOR_KEYBOARD_AND_CONTROLS = 720;
 
 /** Does not subscribe to catches: each cell and the progress do, so a toggle renders only those two. */
 export function DexChecklist({ dex }: { dex: RegionalDex }): ReactElement {
@@ -23,6 +28,8 @@ export function DexChecklist({ dex }: { dex: RegionalDex }): ReactElement {
   const language = useLanguage();
   const { criteria, entries, changeCriteria } = useDexEntries(dex);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { height } = useDeviceLayout();
+  const hasControls = !useIsKeyboardVisible() || height >= MIN_HEIGHT_FOR_KEYBOARD_AND_CONTROLS;
 
   function handleSearchToggle(): void {
     if (criteria.query !== '') changeCriteria({ query: '' });
@@ -59,7 +66,7 @@ export function DexChecklist({ dex }: { dex: RegionalDex }): ReactElement {
   return (
     <SearchSheetScreen title={dex.name[language]} actions={actions} searchField={isSearchOpen ? field : null}>
       <View style={styles.controls}>
-        <ColumnPair first={<DexProgress dex={dex} />} second={filters} />
+        {hasControls && <ColumnPair first={<DexProgress dex={dex} />} second={filters} />}
       </View>
       {entries.length > 0 ? (
         <CatchGrid dexId={dex.id} entries={entries} />

@@ -54,7 +54,7 @@ export const collection = {
     removed_one: '{{count}} member removed',
     removed_other: '{{count}} members removed',
     emptyTitle: 'Who is on your team?',
-    emptyMessage: 'Add up to six members to see which attacks hurt them and which they shrug off.',
+    emptyMessage: 'Add up to six members to see which attacks hurt them and which they resist.',
     emptyAction: 'Add the first member',
     sharedWeaknesses: 'Shared weaknesses',
     noSharedWeaknesses: 'No shared weaknesses',

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 import { findDex } from '@/catalog/dexes';
 import { AppText } from '@/components/ui/AppText';
 import { writeEdit } from '@/db/collection';
 import { trophiesAwarded } from '@/redux/collection/slice';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, LANDSCAPE, press, renderApp } from '@/test/support/renderApp';
 import { createTestDatabase, queryRows, rejectWrites } from '@/test/support/testDatabase';
 
 // Every component of these screens renders text, so the calls show which components rendered.
@@ -168,6 +169,17 @@ describe('tracker', () => {
     await press('Show all');
 
     expect(getCell('Bulbasaur')).toBeOnTheScreen();
+  });
+
+  it('hides the filters while the keyboard is open in landscape', async () => {
+    await renderWithEdits('/tracker/1', [], { size: LANDSCAPE });
+    await press('Search');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 200 } }));
+    expect(screen.queryByRole('radio', { name: 'Missing' })).toBeNull();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+    expect(screen.getByRole('radio', { name: 'Missing' })).toBeOnTheScreen();
   });
 
   it('opens the entry on a long press', async () => {
