@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDevBilling } from '@/dev/billing/devBilling';
 import type { FakeBilling } from '@/dev/billing/fakeBilling';
 import { createSimulatedFoldSensor, type SimulatedFoldSensor } from '@/dev/fold/simulatedFoldSensor';
+import { createBrowserRecognizer } from '@/dev/scan/browserRecognizer';
 import { createBlankFrameSource, createCanvasFrameSource } from '@/dev/scan/devFrameSources';
 import { createDevRecognizer, type DevRecognizer } from '@/dev/scan/devRecognizer';
 import { createDevSpeaker, type DevSpeaker } from '@/dev/speech/devSpeaker';
@@ -29,7 +30,7 @@ export function createDevServices(): DevServices {
     database: createDeviceDatabase(),
     foldSensor: createSimulatedFoldSensor(),
     frameSource: isBrowser ? createCanvasFrameSource() : createBlankFrameSource(),
-    recognizer: createDevRecognizer(null),
+    recognizer: createDevRecognizer(isBrowser ? createBrowserRecognizer() : null),
     // A browser cannot detect a screen reader, and react-native-web always reports one.
     screenReader: isBrowser ? { isEnabled: () => false } : createDeviceScreenReader(),
     speaker: createDevSpeaker(),

@@ -1,3 +1,6 @@
+import { Asset } from 'expo-asset';
+
+import modelAssetId from '@/assets/models/recognizer.tflite';
 import { createModelRecognizer, type RunModel } from '@/services/modelRecognizer';
 import type { Recognizer } from '@/services/recognizer';
 
@@ -18,7 +21,8 @@ async function downloadModel(modelUrl: string): Promise<() => Promise<RunModel>>
 }
 
 /** The shipped model on LiteRT.js. As on a phone, it is fetched at start-up, so that a scan makes no request. */
-export function createBrowserRecognizer(modelUrl: string): Recognizer {
+export function createBrowserRecognizer(): Recognizer {
+  const modelUrl = Asset.fromModule(modelAssetId).uri;
   const startupDownload = downloadModel(modelUrl).catch(() => null);
   return createModelRecognizer(async () => {
     const compileModel = (await startupDownload) ?? (await downloadModel(modelUrl));
