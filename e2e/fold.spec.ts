@@ -56,9 +56,9 @@ async function expectClearFolds(page, folds = FOLDS) {
   }
 }
 
-for (const url of ['/dex', '/data?id=133', '/quiz', '/clues']) {
+for (const url of ['/dex', '/data?id=133', '/quiz', '/clues', '/favourites']) {
   test(`no control of ${url} intersects a vertical or horizontal fold, centred or not`, async ({ page }) => {
-    await openApp(page, url);
+    await openApp(page, url, { hasPlus: true });
 
     await expectClearFolds(page);
   });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { filterCreatures, NO_FILTERS, type BrowseFilters } from '@/catalog/browse';
 import { BrowseGrid } from '@/components/BrowseScreen/BrowseGrid';
 import { FilterBar } from '@/components/BrowseScreen/FilterBar';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SearchSheetScreen } from '@/components/ui/SearchSheetScreen';
-import { SheetScrollView } from '@/components/ui/SheetScrollView';
+import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 
 export function BrowseScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,14 +32,12 @@ export function BrowseScreen(): ReactElement {
       {creatures.length > 0 ? (
         <BrowseGrid creatures={creatures} />
       ) : (
-        <SheetScrollView>
-          <EmptyState
-            picture="magnify-close"
-            title={t('search.noMatchTitle')}
-            message={t('browse.emptyMessage')}
-            action={{ text: t('browse.clearFilters'), onPress: () => setFilters(NO_FILTERS) }}
-          />
-        </SheetScrollView>
+        <SheetEmptyState
+          picture="magnify-close"
+          title={t('search.noMatchTitle')}
+          message={t('browse.emptyMessage')}
+          action={{ text: t('browse.clearFilters'), onPress: () => setFilters(NO_FILTERS) }}
+        />
       )}
     </SearchSheetScreen>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SheetScrollView } from '@/components/ui/SheetScrollView';
+import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 import type { DexCriteria } from '@/domain/dexEntries';
 
 const PICTURES = { search: 'magnify-close', missing: 'party-popper', caught: 'gesture-tap' } as const;
@@ -16,13 +15,11 @@ export function NoEntries({ criteria: { filter, query }, onShowAll }: NoEntriesP
   const { t } = useTranslation();
   const cause = filter === 'all' || query.trim() !== '' ? 'search' : filter;
   return (
-    <SheetScrollView>
-      <EmptyState
-        picture={PICTURES[cause]}
-        title={t(`collection.grid.empty.${cause}.title`)}
-        message={t(`collection.grid.empty.${cause}.message`)}
-        action={{ text: t('collection.grid.showAll'), onPress: onShowAll }}
-      />
-    </SheetScrollView>
+    <SheetEmptyState
+      picture={PICTURES[cause]}
+      title={t(`collection.grid.empty.${cause}.title`)}
+      message={t(`collection.grid.empty.${cause}.message`)}
+      action={{ text: t('collection.grid.showAll'), onPress: onShowAll }}
+    />
   );
 }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteRow } from '@/components/FavouritesScreen/FavouriteRow';
 import { PlusGate } from '@/components/PlusScreen/PlusGate';
 import { CreaturePicker } from '@/components/ui/CreaturePicker';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 import { SheetGrid } from '@/components/ui/SheetGrid';
 import { SheetScreen } from '@/components/ui/SheetScreen';
-import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { selectFavouriteIds } from '@/redux/collection/slice';
@@ -40,14 +39,12 @@ export function FavouritesScreen(): ReactElement {
             renderItem={({ item }) => <FavouriteRow creatureId={item} />}
           />
         ) : (
-          <SheetScrollView>
-            <EmptyState
-              picture="heart"
-              title={t('collection.favourites.emptyTitle')}
-              message={t('collection.favourites.emptyMessage')}
-              action={{ text: addText, onPress: () => setIsPickerOpen(true) }}
-            />
-          </SheetScrollView>
+          <SheetEmptyState
+            picture="heart"
+            title={t('collection.favourites.emptyTitle')}
+            message={t('collection.favourites.emptyMessage')}
+            action={{ text: addText, onPress: () => setIsPickerOpen(true) }}
+          />
         )}
       </SheetScreen>
       {isPickerOpen && (
