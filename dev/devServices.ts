@@ -9,6 +9,7 @@ import { createDevRecognizer, type DevRecognizer } from '@/dev/scan/devRecognize
 import { createDevSpeaker, type DevSpeaker } from '@/dev/speech/devSpeaker';
 import { createDevSyncApi, type DevSyncApi } from '@/dev/sync/devSyncApi';
 import { createMemoryTokenStore } from '@/dev/sync/memoryTokenStore';
+import { createDevFontScale, type DevFontScale } from '@/dev/text/devFontScale';
 import { createDeviceDatabase } from '@/services/deviceDatabase';
 import { createDeviceScreenReader } from '@/services/screenReader';
 import type { Services } from '@/services/services';
@@ -17,6 +18,7 @@ import { createSecureTokenStore } from '@/services/tokenStore';
 export interface DevServices extends Services {
   billing: FakeBilling;
   foldSensor: SimulatedFoldSensor;
+  fontScale: DevFontScale;
   recognizer: DevRecognizer;
   speaker: DevSpeaker;
   syncApi: DevSyncApi;
@@ -29,6 +31,7 @@ export function createDevServices(): DevServices {
     billing: createDevBilling(),
     database: createDeviceDatabase(),
     foldSensor: createSimulatedFoldSensor(),
+    fontScale: createDevFontScale(),
     frameSource: isBrowser ? createCanvasFrameSource() : createBlankFrameSource(),
     recognizer: createDevRecognizer(isBrowser ? createBrowserRecognizer() : null),
     // A browser cannot detect a screen reader, and react-native-web always reports one.

@@ -6,7 +6,7 @@ export const CLUE_KINDS = ['entry', 'height', 'weight', 'type'] as const;
 export type ClueKind = (typeof CLUE_KINDS)[number];
 
 export const MAX_CLUE_COUNT = CLUE_KINDS.length;
-export const MAX_CLUE_SCORE = MAX_CLUE_COUNT;
+export const MAX_CLUE_SCORE = 4;
 
 export interface ClueRound {
   creatureId: number;

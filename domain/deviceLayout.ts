@@ -13,7 +13,7 @@ export interface DeviceLayout extends Size {
   regions: { first: Rect; hinge: Rect; second: Rect } | null;
 }
 
-export const HINGE_THICKNESS = 18;
+const HINGE_THICKNESS = 18;
 
 /** A fold that leaves less than this on either side is ignored, as in a window that barely crosses it. */
 const MIN_HALF_LENGTH = 200;

@@ -34,7 +34,7 @@ const test = baseTest.extend({
   },
 });
 
-async function navigate(page, url) {
+async function openRoute(page, url) {
   // An empty transaction settles after the queued writes.
   await page.evaluate(() => globalThis.devServices.database.runTransaction(async () => undefined));
   await openApp(page, url);
@@ -51,25 +51,25 @@ test('copies catches, a favourite, the team and a trophy to a second profile', a
   await getButton(first, 'Mark all shown as caught').click();
   await getButton(first, 'Mark and earn the trophy').click();
   await expect(getButton(first, 'See my trophies')).toBeVisible();
-  await navigate(first, '/dex?id=25');
+  await openRoute(first, '/dex?id=25');
   await getButton(first, 'Add Pikachu to favourites').click();
-  await navigate(first, '/team');
+  await openRoute(first, '/team');
   await getButton(first, 'Add a member to slot 1').click();
   await first.getByRole('textbox').fill('Charizard');
   await first.getByRole('button', { name: /Charizard/ }).click();
-  await navigate(first, '/settings');
+  await openRoute(first, '/settings');
   await switchSyncOn(first);
 
   const second = await openProfile('/settings');
   await switchSyncOn(second);
 
-  await navigate(second, '/tracker');
+  await openRoute(second, '/tracker');
   await expect(second.getByRole('button', { name: /^Kanto, Red \/ Blue, 151 of 151 caught/ })).toBeVisible();
-  await navigate(second, '/trophies');
+  await openRoute(second, '/trophies');
   await expect(second.getByRole('button', { name: /^Kanto, Red \/ Blue, Earned on/ })).toBeVisible();
-  await navigate(second, '/favourites');
+  await openRoute(second, '/favourites');
   await expect(getButton(second, 'Remove Pikachu from favourites')).toBeVisible();
-  await navigate(second, '/team');
+  await openRoute(second, '/team');
   await expect(getButton(second, 'Replace Charizard in slot 1')).toBeVisible();
 });
 
@@ -77,14 +77,14 @@ test('sends a catch by itself, and the other profile shows it on launch', async 
   const [first, second] = [await openProfile('/settings'), await openProfile('/settings')];
   await switchSyncOn(first);
   await switchSyncOn(second);
-  await navigate(first, '/tracker/1');
+  await openRoute(first, '/tracker/1');
 
   const push = first.waitForResponse(
     (response) => response.request().method() === 'POST' && response.url().endsWith('/sync'),
   );
   await getCatchCell(first, 'Bulbasaur').click();
   await push;
-  await navigate(second, '/tracker/1');
+  await openRoute(second, '/tracker/1');
 
   await expect(getCatchCell(second, 'Bulbasaur')).toBeChecked();
 });

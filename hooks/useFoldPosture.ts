@@ -4,6 +4,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { getPathnameForPosture, UNFOLD_HOLD_MS, type PosturePathname } from '@/domain/postureNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { navigateBack } from '@/hooks/useNavigationActions';
+import { isModalOpen } from '@/hooks/useOpenModals';
 import { useServices } from '@/hooks/useServices';
 import { applyFoldReading, selectPosture } from '@/redux/fold/slice';
 import type { Posture } from '@/types/fold';
@@ -31,7 +32,8 @@ export function useFoldPosture(): void {
 
     function followPosture(previous: Posture, posture: Posture): void {
       const nextPathname = getPathnameForPosture(previous, posture, expectedPathname.current);
-      if (nextPathname === null) return;
+      // A modal would stay above the data screen, so the Dex keeps its menu or search instead.
+      if (nextPathname === null || (nextPathname === '/data' && isModalOpen())) return;
       navigateBetween(expectedPathname.current, nextPathname);
       expectedPathname.current = nextPathname;
     }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -14,18 +14,39 @@ export function openDexGrid(dexId: number): void {
   router.navigate(`/tracker/${dexId}`);
 }
 
-/**
- * Returns a function that shows and reads an entry. With `push` the Dex opens above the current screen and has a
- * key that returns to it; with `dismiss` the current screen closes.
- */
-export function useOpenEntry(mode: 'push' | 'dismiss' = 'push'): (creatureId: number) => void {
+/** Returns a function that reads an entry in a Dex above the current screen, with a key that returns to it. */
+export function useOpenEntry(): (creatureId: number) => void {
   const dispatch = useAppDispatch();
   return useCallback(
     (creatureId) => {
       dispatch(entryOpened(creatureId));
-      if (mode === 'push') router.navigate({ pathname: '/dex', params: { from: 'list' } });
-      else router.dismissTo('/dex');
+      router.navigate({ pathname: '/dex', params: { from: 'list' } });
     },
-    [dispatch, mode],
+    [dispatch],
   );
+}
+
+/** Returns a function that closes the current screen and reads an entry in the Dex below it. */
+export function useReturnToEntry(): (creatureId: number) => void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return useCallback(
+    (creatureId) => {
+      dispatch(entryOpened(creatureId));
+      // `router.dismissTo` would drop the parameters of that Dex, and with them its back key.
+      navigation.dispatch({ type: 'POP_TO', payload: { name: 'dex', merge: true } });
+    },
+    [dispatch, navigation],
+  );
+}
+
+/** Returns a function that opens `pathname` directly above the first Dex, so that menu trips do not grow the stack. */
+export function useOpenFromMenu(): (pathname: string) => void {
+  const navigation = useNavigation();
+  return (pathname) => {
+    const routes = navigation.getState()?.routes ?? [];
+    const extraRouteCount = routes.length - 1 - routes.findIndex(({ name }) => name === 'dex');
+    if (extraRouteCount > 0) router.dismiss(extraRouteCount);
+    router.navigate(pathname);
+  };
 }

@@ -8,7 +8,7 @@ function changeCount(delta: 1 | -1): void {
   listeners.forEach((listener) => listener());
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToModalCount(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -21,6 +21,10 @@ export function useModalRegistration(): void {
   }, []);
 }
 
+export function isModalOpen(): boolean {
+  return openModalCount > 0;
+}
+
 export function useIsModalOpen(): boolean {
-  return useSyncExternalStore(subscribe, () => openModalCount > 0);
+  return useSyncExternalStore(subscribeToModalCount, isModalOpen);
 }

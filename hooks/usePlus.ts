@@ -32,7 +32,7 @@ export function useEntitlementUpdates(): void {
   );
 }
 
-/** Asks the store for prices on mount. Returns null until it first answers. */
+/** Asks the store for prices on mount. Returns null until it first responds. */
 export function usePrices(): PricesResult | null {
   const dispatch = useAppDispatch();
   useEffect(() => {

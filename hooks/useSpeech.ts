@@ -53,7 +53,7 @@ export function useSpeech(): SpeechControls {
   );
 
   return useMemo(() => {
-    function play(script: SpeechScript, isExplicit: boolean, voice = selectActiveVoice(store.getState())): void {
+    function playScript(script: SpeechScript, isExplicit: boolean, voice = selectActiveVoice(store.getState())): void {
       stopOwnNarration.current = narrator.play({
         script,
         language: selectLanguage(store.getState()),
@@ -62,9 +62,9 @@ export function useSpeech(): SpeechControls {
       });
     }
     return {
-      speak: (script, voice) => play(script, true, voice),
+      speak: (script, voice) => playScript(script, true, voice),
       speakAutomatically(script) {
-        if (selectSettings(store.getState()).readAloud && !screenReader.isEnabled()) play(script, false);
+        if (selectSettings(store.getState()).readAloud && !screenReader.isEnabled()) playScript(script, false);
         else narrator.stop();
       },
       stop: narrator.stop,

@@ -9,6 +9,6 @@ import type { Language } from '@/types/creature';
 export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, it };
 
 /** Formats the ISO `timestamp` in the device's time zone, as in "3 Mar 2026". */
-export function formatDate(timestamp: string, language: Language): string {
+export function formatLocalizedDate(timestamp: string, language: Language): string {
   return format(new Date(timestamp), 'PP', { locale: DATE_LOCALES[language] });
 }

@@ -1,7 +1,15 @@
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
-/** What changes when the app moves between the inner and outer displays. */
-const FOLD_CONFIG_CHANGES = ['orientation', 'screenSize', 'smallestScreenSize', 'screenLayout', 'density'];
+/** What changes when the app moves between the inner and outer displays, or the user resizes text. */
+const FOLD_CONFIG_CHANGES = [
+  'orientation',
+  'screenSize',
+  'smallestScreenSize',
+  'screenLayout',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+];
 
 /** Keeps the activity alive across folding. Recreating it would also shut down the speech engine. */
 const withFoldConfigChanges: ConfigPlugin = (config) =>

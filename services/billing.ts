@@ -30,7 +30,7 @@ export type PurchaseResult = { status: 'success'; entitlement: Entitlement } | I
 
 export type TipResult = { status: 'success' } | IncompletePurchase;
 
-/** `success` means that the store answered; `entitlement.plusOwned` is false if there was nothing to restore. */
+/** `success` means that the store responded; `entitlement.plusOwned` is false if there was nothing to restore. */
 export type RestoreResult = { status: 'success'; entitlement: Entitlement } | { status: 'cancel' } | BillingError;
 
 export type PricesResult = { status: 'success'; prices: Prices } | BillingError;
@@ -47,6 +47,6 @@ export interface Billing {
    * the result of a successful query, so being offline never revokes Plus. Returns the function that unsubscribes it.
    */
   subscribeToEntitlement(listener: (entitlement: Entitlement) => void): () => void;
-  /** Never prompts. Resolves to null if Plus is not owned or the store does not answer. */
+  /** Never prompts. Resolves to null if Plus is not owned or the store does not respond. */
   getReceipt(): Promise<Receipt | null>;
 }

@@ -35,7 +35,7 @@ export interface Narrator {
   subscribe: (listener: () => void) => () => void;
 }
 
-/** A listed voice can lack its data, so a second one is tried before the language is given up. */
+/** A listed voice can lack its data, so a second one is tried before the English fallback. */
 const VOICE_ATTEMPT_COUNT = 2;
 
 const SILENT_STATE = { isSpeaking: false, utteranceIndex: null, characterIndex: null } as const;
@@ -90,7 +90,7 @@ export function createNarrator(speaker: Speaker, onNotice: (notice: NarratorNoti
     return 'ended';
   }
 
-  async function narrate(request: NarrationRequest, signal: AbortSignal): Promise<UtteranceOutcome> {
+  async function runNarration(request: NarrationRequest, signal: AbortSignal): Promise<UtteranceOutcome> {
     for (const parameters of await getAttempts(request)) {
       // `speak` queues behind the previous utterance, and a superseded request must not stop its successor.
       if (!signal.aborted) await stopEngine();
@@ -103,7 +103,7 @@ export function createNarrator(speaker: Speaker, onNotice: (notice: NarratorNoti
     return 'failed';
   }
 
-  function stop(): void {
+  function stopNarration(): void {
     if (!activeController) return;
     activeController.abort();
     activeController = null;
@@ -111,25 +111,25 @@ export function createNarrator(speaker: Speaker, onNotice: (notice: NarratorNoti
     updateState(SILENT_STATE);
   }
 
-  function play(request: NarrationRequest): () => void {
-    stop();
+  function playNarration(request: NarrationRequest): () => void {
+    stopNarration();
     const controller = new AbortController();
     activeController = controller;
     updateState({ isSpeaking: true });
-    void narrate(request, controller.signal).then((outcome) => {
+    void runNarration(request, controller.signal).then((outcome) => {
       if (controller.signal.aborted) return;
       activeController = null;
       updateState(SILENT_STATE);
       if (outcome === 'failed') reportNotice('noVoice', request.isExplicit);
     });
     return () => {
-      if (activeController === controller) stop();
+      if (activeController === controller) stopNarration();
     };
   }
 
   return {
-    play,
-    stop,
+    play: playNarration,
+    stop: stopNarration,
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);

@@ -6,6 +6,7 @@ import { createCameraFrameSource } from '@/services/cameraFrameSource';
 import { createDeviceRecognizer } from '@/services/deviceRecognizer';
 import { createDeviceDatabase } from '@/services/deviceDatabase';
 import { createDeviceSpeaker } from '@/services/deviceSpeaker';
+import { deviceFontScale } from '@/services/fontScale';
 import { createNativeFoldSensor } from '@/services/nativeFoldSensor';
 import { createDeviceScreenReader } from '@/services/screenReader';
 import type { Services } from '@/services/services';
@@ -18,6 +19,7 @@ export function createProductionServices(): Services {
     billing: createStoreBilling(),
     database: createDeviceDatabase(),
     foldSensor: createNativeFoldSensor(),
+    fontScale: deviceFontScale,
     frameSource: createCameraFrameSource(),
     recognizer: createDeviceRecognizer(modelAssetId),
     screenReader: createDeviceScreenReader(),

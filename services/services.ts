@@ -1,6 +1,7 @@
 import type { UserDatabase } from '@/db/userDatabase';
 import type { Billing } from '@/services/billing';
 import type { FoldSensor } from '@/services/foldSensor';
+import type { FontScale } from '@/services/fontScale';
 import type { FrameSource } from '@/services/frameSource';
 import type { Recognizer } from '@/services/recognizer';
 import type { ScreenReader } from '@/services/screenReader';
@@ -13,6 +14,7 @@ export interface Services {
   billing: Billing;
   database: UserDatabase;
   foldSensor: FoldSensor;
+  fontScale: FontScale;
   frameSource: FrameSource;
   recognizer: Recognizer;
   screenReader: ScreenReader;

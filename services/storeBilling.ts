@@ -41,7 +41,7 @@ async function runOnline<Result>(
   return (await isOnline()) ? request().catch(classifyError) : { status: 'offline' };
 }
 
-/** Resolves to null unless the answer is conclusive: offline, both stores answer from a cache that can be empty. */
+/** Resolves to null unless the response is conclusive: offline, both stores respond from a cache that can be empty. */
 async function queryEntitlement(): Promise<Entitlement | null> {
   try {
     const plusPurchase = await queryPlusPurchase();
@@ -52,7 +52,7 @@ async function queryEntitlement(): Promise<Entitlement | null> {
 }
 
 export function createStoreBilling(): Billing {
-  // Closing the payment sheet triggers a foreground query, whose result must not overtake the purchase's.
+  // Closing the payment sheet triggers a foreground query, whose result must not be applied before the purchase's.
   const enqueue = createSerialQueue();
   let isPurchasing = false;
 

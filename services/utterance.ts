@@ -23,14 +23,14 @@ export function speakUtterance(
   return new Promise((resolve) => {
     let isSettled = false;
     let pulseTimer: ReturnType<typeof setInterval> | undefined;
-    const startTimer = setTimeout(() => settle('failed'), SPEECH_START_TIMEOUT_MS);
+    const startTimer = setTimeout(() => settleUtterance('failed'), SPEECH_START_TIMEOUT_MS);
 
     function clearTimers(): void {
       clearTimeout(startTimer);
       clearInterval(pulseTimer);
     }
 
-    function settle(outcome: UtteranceOutcome): void {
+    function settleUtterance(outcome: UtteranceOutcome): void {
       isSettled = true;
       clearTimers();
       signal.removeEventListener('abort', handleAbort);
@@ -38,7 +38,7 @@ export function speakUtterance(
     }
 
     function handleAbort(): void {
-      settle('aborted');
+      settleUtterance('aborted');
     }
 
     signal.addEventListener('abort', handleAbort);
@@ -53,8 +53,8 @@ export function speakUtterance(
         clearTimers();
         onWord(characterIndex);
       },
-      onEnd: () => settle('ended'),
-      onError: () => settle('failed'),
+      onEnd: () => settleUtterance('ended'),
+      onError: () => settleUtterance('failed'),
     });
   });
 }

@@ -13,7 +13,7 @@ export function AppNavigator(): ReactElement {
   useSyncTriggers();
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
   return (
-    // A full-screen back gesture would compete with swiping between entries and tabs.
+    // A full-screen back gesture would conflict with swiping between entries and tabs.
     <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="index" options={{ animation: 'none' }} />
       {/* The lid's own flip reveals the Dex, so it slides in only when a list opens it. */}

@@ -1,12 +1,13 @@
 import '@/i18n/setup';
 
 import { t } from 'i18next';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { RootSizeContext } from '@/hooks/useDeviceLayout';
+import { FontScaleContext } from '@/hooks/useFontScale';
 import { useLanguageSetting } from '@/hooks/useLanguageSetting';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { ServicesContext } from '@/hooks/useServices';
@@ -28,6 +29,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
   );
   const { width, height } = Dimensions.get('window');
   const [rootSize, handleLayout] = useMeasuredSize({ width, height });
+  const fontScale = useSyncExternalStore(services.fontScale.subscribe, services.fontScale.get);
   useLanguageSetting(store);
 
   return (
@@ -36,7 +38,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
         <Provider store={store}>
           <ServicesContext value={services}>
             <NarratorContext value={narrator}>
-              <RootSizeContext value={rootSize}>{children}</RootSizeContext>
+              <RootSizeContext value={rootSize}>
+                <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+              </RootSizeContext>
             </NarratorContext>
           </ServicesContext>
         </Provider>

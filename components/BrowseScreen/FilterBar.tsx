@@ -7,6 +7,7 @@ import { getRegionName, getTypeName } from '@/catalog/names';
 import { FilterMenu } from '@/components/BrowseScreen/FilterMenu';
 import { AppText } from '@/components/ui/AppText';
 import { formatNumber } from '@/domain/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useSettings';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -22,7 +23,8 @@ interface FilterBarProps {
 export function FilterBar({ filters, resultCount, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formattedCount = formatNumber(resultCount, language);
+  const countText = t('browse.count', { count: resultCount, formattedCount: formatNumber(resultCount, language) });
+  useAnnouncement(countText);
   return (
     <View style={styles.bar}>
       <FilterMenu
@@ -39,8 +41,8 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps): R
         selectedValue={filters.region}
         onSelect={(region) => onChange({ region })}
       />
-      <AppText variant="caption" color={colors.textSecondary} align="right" aria-live="polite" style={styles.count}>
-        {t('browse.count', { count: resultCount, formattedCount })}
+      <AppText variant="caption" color={colors.textSecondary} align="right" style={styles.count}>
+        {countText}
       </AppText>
     </View>
   );

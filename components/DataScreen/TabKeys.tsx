@@ -9,7 +9,7 @@ import { spacing } from '@/theme/metrics';
 
 /** From this width, six labelled keys fit on one row. */
 const WIDE_HALF_WIDTH = 680;
-/** Below this height, two rows of keys would crowd out the content, so one row shows icons only. */
+/** Below this height, two rows of keys would leave too little height for the content, so one row shows icons only. */
 const SHORT_HALF_HEIGHT = 400;
 
 export function TabKeys({ selectedIndex, onSelect }: TabSelection): ReactElement {

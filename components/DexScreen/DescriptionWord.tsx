@@ -43,7 +43,7 @@ export const DescriptionWord = memo(function DescriptionWord({
     <AppText
       testID={status === 'current' ? 'spoken-word' : undefined}
       color={WORD_COLORS[status]}
-      maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
+      maxFontScale={MAX_DESCRIPTION_FONT_SCALE}
       onLayout={handleLayout}
       style={[styles.word, isLarge && styles.largeWord, status === 'current' && styles.currentWord]}
     >

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { useLockedLabel } from '@/hooks/useLockedLabel';
+import { useOpenFromMenu } from '@/hooks/useNavigationActions';
 import { useHasPlus } from '@/hooks/usePlus';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -29,11 +29,12 @@ const MENU_ITEMS = [
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const hasPlus = useHasPlus();
+  const openFromMenu = useOpenFromMenu();
   const getLockedLabel = useLockedLabel();
 
   function handleSelect(route: string): void {
     onClose();
-    router.navigate(`/${route}`);
+    openFromMenu(`/${route}`);
   }
 
   return (
@@ -49,13 +50,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
               style={[cardStyles.card, styles.item]}
             >
               <IconDisc name={icon} fillColor={color} />
-              <AppText
-                variant="label"
-                numberOfLines={2}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.15}
-                style={styles.label}
-              >
+              <AppText variant="label" numberOfLines={2} adjustsFontSizeToFit maxFontScale={1.15} style={styles.label}>
                 {t(`menu.${route}`)}
               </AppText>
               {isLocked && (

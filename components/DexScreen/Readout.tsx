@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Display } from '@/components/ui/Display';
 import { MAX_DIGIT_COUNT } from '@/domain/entryNumber';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectTypedDigits } from '@/redux/dex/slice';
 import { selectCurrentCreatureId } from '@/redux/settings/slice';
@@ -18,15 +19,10 @@ export function Readout(): ReactElement {
   const creatureId = useAppSelector(selectCurrentCreatureId);
   const isTyping = typedDigits !== '';
   const digits = isTyping ? typedDigits : String(creatureId);
+  const label = t('dex.readout', { number: digits });
+  useAnnouncement(isTyping ? label : null);
   return (
-    <Display
-      testID="readout"
-      accessible
-      role="status"
-      aria-live="polite"
-      accessibilityLabel={t('dex.readout', { number: digits })}
-      style={styles.readout}
-    >
+    <Display testID="readout" accessible role="status" accessibilityLabel={label} style={styles.readout}>
       <AppText variant="largeNumber" color={displayColors.unlit} style={styles.digits}>
         {(isTyping ? '-' : '0').repeat(MAX_DIGIT_COUNT - digits.length)}
       </AppText>

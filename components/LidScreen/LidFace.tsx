@@ -50,7 +50,7 @@ export function LidFace(): ReactElement {
               />
             </Svg>
             <View style={styles.title}>
-              <AppText variant="wordmark" color={palette.text} allowFontScaling={false} style={styles.wordmark}>
+              <AppText variant="wordmark" color={palette.text} maxFontScale={1} style={styles.wordmark}>
                 {WORDMARK}
               </AppText>
               <AppText variant="heading" color={palette.text}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { loadPrices } from '@/redux/storefront/thunks';
 import type { PricesResult } from '@/services/billing';
@@ -15,13 +16,16 @@ import { radii, spacing } from '@/theme/metrics';
 export function StoreNotice({ pricesResult }: { pricesResult: PricesResult | null }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  if (pricesResult === null || pricesResult.status === 'success') return null;
-  const isOffline = pricesResult.status === 'offline';
+  const isOffline = pricesResult?.status === 'offline';
+  const hasFailed = isOffline || pricesResult?.status === 'failure';
+  const message = t(isOffline ? 'common.needsConnection' : 'plus.pricesFailure');
+  useAnnouncement(hasFailed ? message : null);
+  if (!hasFailed) return null;
   return (
     <View role="alert" style={styles.notice}>
       <Icon name={isOffline ? 'wifi-off' : 'alert-circle'} size={20} color={colors.danger} />
       <AppText variant="label" color={colors.danger} style={styles.message}>
-        {t(isOffline ? 'common.needsConnection' : 'plus.pricesFailure')}
+        {message}
       </AppText>
       <TextButton text={t('common.retry')} color={colors.danger} onPress={() => void dispatch(loadPrices())} />
     </View>

@@ -16,7 +16,7 @@ const PADDING = spacing.xs;
 
 export function GuessList({ guesses, onOpen }: GuessListProps): ReactElement {
   const [{ width, height }, handleLayout] = useMeasuredSize();
-  // The rows hold still under a finger, because the next frame can reorder them.
+  // The rows keep their order during a press, because the next frame can reorder them.
   const [pressedGuesses, setPressedGuesses] = useState<Guess[] | null>(null);
   const rowHeight = Math.max((height - 2 * PADDING) / GUESS_COUNT, MIN_TOUCH_SIZE);
   const spriteSize = Math.round(Math.min(rowHeight * 0.76, Math.max(width * 0.24, MIN_TOUCH_SIZE)));

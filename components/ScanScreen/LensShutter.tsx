@@ -35,7 +35,7 @@ function getBladeTip(index: number): [number, number] {
 
 const BLADES = Array.from({ length: BLADE_COUNT }, (_, index) => ({
   path: `M${getApertureCorner(index + 1).join()} L${getBladeTip(index).join()} L${getBladeTip(index + 1).join()} Z`,
-  // The blades that face up catch the light.
+  // The blades that face up have a lighter fill.
   fill: getTint(keyColors.dark.bottom, 0.93 + (0.07 * getBladeTip(index)[1]) / BLADE_LENGTH),
 }));
 
@@ -68,7 +68,7 @@ export function LensShutter({ isOpen, icon }: LensShutterProps): ReactElement {
           ))}
         </Svg>
         <View style={styles.layer}>
-          <Icon name={icon} size={Math.max(Math.round(width * 0.17), 1)} color={lensColors.core} />
+          <Icon name={icon} size={Math.round(width * 0.17)} color={lensColors.core} />
         </View>
       </Animated.View>
     </View>

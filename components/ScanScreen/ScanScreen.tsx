@@ -16,7 +16,7 @@ import { SplitScreen } from '@/components/ui/SplitScreen';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
-import { useOpenEntry } from '@/hooks/useNavigationActions';
+import { useReturnToEntry } from '@/hooks/useNavigationActions';
 import { useOuterDisplayLight } from '@/hooks/useOuterDisplayLight';
 import { useScanLoop } from '@/hooks/useScanLoop';
 import type { StillCamera } from '@/services/frameSource';
@@ -32,7 +32,7 @@ export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const { height } = useDeviceLayout();
   const insets = useSafeAreaInsets();
-  const openEntry = useOpenEntry('dismiss');
+  const openEntry = useReturnToEntry();
   const isActive = useIsScreenActive();
   const permission = useCameraPermission(isActive);
   const [failure, setFailure] = useState<ScanFailure | null>(null);

@@ -29,7 +29,7 @@ export function MatchupTable({ matchups, members }: { matchups: TeamMatchup[]; m
             color={colors.textSecondary}
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
+            maxFontScale={1.15}
             style={styles.countHeading}
           >
             {t(`collection.team.${column}`)}

@@ -20,12 +20,7 @@ interface TypeGroupCardProps {
 
 export function TypeGroupCard({ tone, icon, title, matchups, testID, children }: TypeGroupCardProps): ReactElement {
   return (
-    <View
-      accessible
-      testID={testID}
-      aria-live="polite"
-      style={[styles.card, { backgroundColor: colors[`${tone}Surface`] }]}
-    >
+    <View accessible testID={testID} style={[styles.card, { backgroundColor: colors[`${tone}Surface`] }]}>
       <View style={styles.row}>
         <Icon name={icon} size={20} color={colors[tone]} />
         <AppText variant="heading" color={colors[tone]} style={styles.title}>

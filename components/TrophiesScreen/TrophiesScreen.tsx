@@ -15,7 +15,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useGridColumnCount } from '@/hooks/useGridColumnCount';
 import { openDexGrid } from '@/hooks/useNavigationActions';
 import { useLanguage } from '@/hooks/useSettings';
-import { formatDate } from '@/i18n/dates';
+import { formatLocalizedDate } from '@/i18n/dates';
 import { selectTrophies } from '@/redux/collection/slice';
 import { spacing } from '@/theme/metrics';
 import type { Trophy } from '@/types/collection';
@@ -79,7 +79,7 @@ export function TrophiesScreen(): ReactElement {
       {openTrophyDex && (
         <TrophyModal
           dex={openTrophyDex}
-          caption={t('collection.trophies.earnedOn', { date: formatDate(openTrophy.earnedAt, language) })}
+          caption={t('collection.trophies.earnedOn', { date: formatLocalizedDate(openTrophy.earnedAt, language) })}
           action={{ text: t('collection.trophies.openDex'), onPress: () => handleOpenDex(openTrophy.dexId) }}
           closeText={t('common.close')}
           onClose={() => setOpenTrophy(null)}

@@ -9,7 +9,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { PixelArtImage } from '@/components/ui/PixelArtImage';
 import { useDexProgress } from '@/hooks/useDexProgress';
 import { useLanguage } from '@/hooks/useSettings';
-import { formatDate } from '@/i18n/dates';
+import { formatLocalizedDate } from '@/i18n/dates';
 import { colors, trophyColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { Trophy } from '@/types/collection';
@@ -26,7 +26,7 @@ export function TrophyTile({ dex, trophy, onPress, style }: TrophyTileProps): Re
   const { t } = useTranslation();
   const language = useLanguage();
   const progress = useDexProgress(dex);
-  const date = trophy && formatDate(trophy.earnedAt, language);
+  const date = trophy && formatLocalizedDate(trophy.earnedAt, language);
   const status = date
     ? t('collection.trophies.earnedOn', { date })
     : `${t('collection.trophies.notEarned')}, ${progress.accessibilityLabel}`;

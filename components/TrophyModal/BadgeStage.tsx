@@ -1,9 +1,10 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } from 'react-native-reanimated';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { getBadgeArt } from '@/assets/badges';
+import { FilledSvg } from '@/components/ui/FilledSvg';
 import { PixelArtImage } from '@/components/ui/PixelArtImage';
 import { Rays } from '@/components/ui/Rays';
 import { trophyColors } from '@/theme/colors';
@@ -28,17 +29,19 @@ export function BadgeStage({ dexId, style }: { dexId: number; style: StyleProp<V
   return (
     <View testID={`trophy-badge-${dexId}`} style={[styles.stage, style]}>
       <Rays backgroundColor={trophyColors.backdrop} rayColor={trophyColors.rays} isTurning />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <RadialGradient id={gradientId}>
-              <Stop offset={0.2} stopColor={trophyColors.glow} stopOpacity={1} />
-              <Stop offset={1} stopColor={trophyColors.glow} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+      <FilledSvg
+        renderShapes={(size) => (
+          <>
+            <Defs>
+              <RadialGradient id={gradientId}>
+                <Stop offset={0.2} stopColor={trophyColors.glow} stopOpacity={1} />
+                <Stop offset={1} stopColor={trophyColors.glow} stopOpacity={0} />
+              </RadialGradient>
+            </Defs>
+            <Rect {...size} fill={`url(#${gradientId})`} />
+          </>
+        )}
+      />
       <Animated.View style={dropStyle}>
         <PixelArtImage art={getBadgeArt(dexId)} size={BADGE_SIZE} />
       </Animated.View>

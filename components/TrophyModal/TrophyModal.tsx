@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { useLanguage } from '@/hooks/useSettings';
 import { colors } from '@/theme/colors';
@@ -31,6 +32,7 @@ export function TrophyModal({ dex, caption, action, closeText, onClose }: Trophy
   const insets = useSafeAreaInsets();
   const { isSideBySide } = useDeviceLayout();
   const title = t('collection.trophies.completeTitle', { name: dex.name[language] });
+  useAnnouncement(title);
   const padding = {
     paddingVertical: Math.max(insets.top, insets.bottom) + spacing.md,
     paddingHorizontal: Math.max(insets.left, insets.right) + spacing.xl,
@@ -43,7 +45,7 @@ export function TrophyModal({ dex, caption, action, closeText, onClose }: Trophy
           <BadgeStage dexId={dex.id} style={isSideBySide && styles.half} />
           <View style={isSideBySide && styles.half}>
             <View style={styles.details}>
-              <AppText variant="headline" role="heading" align="center" aria-live="polite">
+              <AppText variant="headline" role="heading" align="center">
                 {title}
               </AppText>
               <AppText color={colors.textSecondary} align="center">

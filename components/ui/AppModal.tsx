@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 
 import { useModalRegistration } from '@/hooks/useOpenModals';
 
@@ -25,7 +25,13 @@ export function AppModal({ accessibilityLabel, onClose, onShow, children }: AppM
       onRequestClose={onClose}
       onShow={onShow}
     >
-      {children}
+      <View onAccessibilityEscape={onClose} style={styles.content}>
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

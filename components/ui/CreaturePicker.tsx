@@ -1,13 +1,12 @@
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { searchCreatures } from '@/catalog/search';
 import { AppModal } from '@/components/ui/AppModal';
 import { SearchField } from '@/components/ui/SearchField';
 import { SearchResults } from '@/components/ui/SearchResults';
 import { SearchSheetScreen } from '@/components/ui/SearchSheetScreen';
-import { colors } from '@/theme/colors';
 
 interface CreaturePickerProps {
   title: string;
@@ -41,15 +40,9 @@ export function CreaturePicker({ title, onSelect, onClose }: CreaturePickerProps
   return (
     // Android opens no keyboard for `autoFocus` in a modal, whose window does not have focus yet.
     <AppModal accessibilityLabel={title} onClose={onClose} onShow={() => inputRef.current?.focus()}>
-      <KeyboardAvoidingView behavior="padding" style={styles.root}>
-        <SearchSheetScreen title={title} onBack={onClose} searchField={field}>
-          <SearchResults results={results} onSelect={onSelect} />
-        </SearchSheetScreen>
-      </KeyboardAvoidingView>
+      <SearchSheetScreen title={title} onBack={onClose} searchField={field}>
+        <SearchResults results={results} onSelect={onSelect} />
+      </SearchSheetScreen>
     </AppModal>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
-});

@@ -12,5 +12,6 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the label. */
 export function Icon({ name, size = 24, color = colors.textPrimary }: IconProps): ReactElement {
-  return <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />;
+  // Android throws on a font size of 0, which a parent that is not yet measured can pass.
+  return <MaterialCommunityIcons name={name} size={Math.max(size, 1)} color={color} aria-hidden />;
 }

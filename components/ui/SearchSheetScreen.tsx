@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
+import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 interface SearchSheetScreenProps extends Omit<ComponentProps<typeof SheetScreen>, 'banner'> {
@@ -10,19 +11,23 @@ interface SearchSheetScreenProps extends Omit<ComponentProps<typeof SheetScreen>
   searchField: ReactElement | null;
 }
 
-/** A `SheetScreen` with a search field under its title, or beside it where height is scarce. */
-export function SearchSheetScreen({ searchField, ...screenProps }: SearchSheetScreenProps): ReactElement {
+/** A `SheetScreen` that ends above the keyboard, with a search field under its title, or beside it in a wide window. */
+export function SearchSheetScreen({ searchField, actions, ...screenProps }: SearchSheetScreenProps): ReactElement {
   const { isSideBySide } = useDeviceLayout();
-  if (!isSideBySide || !searchField) return <SheetScreen banner={searchField} {...screenProps} />;
-  const actions = (
+  const headerActions = (
     <>
-      <View style={styles.inlineField}>{searchField}</View>
-      {screenProps.actions}
+      {isSideBySide && searchField && <View style={styles.inlineField}>{searchField}</View>}
+      {actions}
     </>
   );
-  return <SheetScreen {...screenProps} actions={actions} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.root}>
+      <SheetScreen banner={!isSideBySide && searchField} actions={headerActions} {...screenProps} />
+    </KeyboardAvoidingView>
+  );
 }
 
 const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
   inlineField: { width: '42%', marginRight: spacing.sm },
 });

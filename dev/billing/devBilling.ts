@@ -4,7 +4,7 @@ import { createFakeBilling, type FakeBilling, type FakeStoreAccount } from '@/de
 
 const ACCOUNT_KEY = 'dev.storeAccount';
 
-/** The fake store, with an account that survives a reload as a real store's does. */
+/** The fake store, with an account that persists across reloads as a real store's does. */
 export function createDevBilling(): FakeBilling {
   const billing = createFakeBilling();
   void AsyncStorage.getItem(ACCOUNT_KEY).then((storedAccount) => {

@@ -7,6 +7,7 @@ import { FoldSection } from '@/dev/fold/FoldSection';
 import { RecognizerSection } from '@/dev/scan/RecognizerSection';
 import { SpeakerSection } from '@/dev/speech/SpeakerSection';
 import { SyncSection } from '@/dev/sync/SyncSection';
+import { TextSection } from '@/dev/text/TextSection';
 import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -30,6 +31,7 @@ export function DevPanel({ services }: { services: DevServices }): ReactElement 
           <BillingSection billing={services.billing} />
           <SyncSection syncApi={services.syncApi} />
           <SpeakerSection speaker={services.speaker} />
+          <TextSection fontScale={services.fontScale} />
         </ScrollView>
       )}
     </View>

@@ -10,7 +10,7 @@ const MAX_RECORD_COUNT = 10_000;
 const sessionRequestSchema = v.object({ store: v.picklist(['apple', 'google']), receipt: v.string() });
 const querySchema = v.object({ since: v.nullish(v.pipe(v.string(), v.isoTimestamp())) });
 
-/** `unauthorized` answers every request with 401, and `unavailable` with 503. */
+/** `unauthorized` responds to every request with 401, and `unavailable` with 503. */
 export const SERVER_MODES = ['online', 'offline', 'unauthorized', 'unavailable'] as const;
 
 export interface MemoryServer {
@@ -18,7 +18,7 @@ export interface MemoryServer {
   delayMs: number;
   /** Every request sent so far, as `METHOD /path`. */
   readonly requestLog: string[];
-  /** An axios instance whose requests this server answers, so that the app's real client runs on top of it. */
+  /** An axios instance whose requests this server handles, so that the app's real client runs on top of it. */
   readonly http: AxiosInstance;
   /** Moves the server's clock forward and purges expired tombstones. */
   advanceClock(milliseconds: number): void;

@@ -4,10 +4,10 @@ import { delimiter, join } from 'node:path';
 const PREVIEW_PORT = 4173;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const CHROMIUM_ARGUMENTS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
+const CHROMIUM_ARGUMENTS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
-export function findChromium() {
+function findChromium() {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));

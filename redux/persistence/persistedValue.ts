@@ -34,7 +34,7 @@ export function definePersistedValue<Value extends object>({
   restore,
   shouldRevertOnFailure = true,
 }: PersistedValueDefinition<Value>): PersistedValue {
-  async function load(store: AppStore): Promise<void> {
+  async function loadValue(store: AppStore): Promise<void> {
     const storedFields: Record<string, unknown> = v.parse(storedObjectSchema, await AsyncStorage.getItem(key));
     const validEntries = Object.entries<v.GenericSchema>(fieldSchemas)
       .filter(([field, schema]) => v.is(schema, storedFields[field]))
@@ -69,5 +69,5 @@ export function definePersistedValue<Value extends object>({
     });
   }
 
-  return { load, startSaving };
+  return { load: loadValue, startSaving };
 }

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PricesResult } from '@/services/billing';
 
 interface StorefrontState {
-  /** Null until the app store first answers. */
+  /** Null until the app store first responds. */
   pricesResult: PricesResult | null;
   isBusy: boolean;
 }

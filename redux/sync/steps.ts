@@ -10,7 +10,7 @@ import { selectIsSyncEnabled } from '@/redux/sync/selectors';
 import { selectSyncAccount, signedIn, syncQueued } from '@/redux/sync/slice';
 import { SyncError } from '@/services/syncApi';
 
-export const PUSH_BATCH_SIZE = 1000;
+const PUSH_BATCH_SIZE = 1000;
 
 /** Sync was switched off, or Plus was lost, while a sync ran. */
 export class SyncCancelledError extends Error {}

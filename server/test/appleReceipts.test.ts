@@ -38,7 +38,7 @@ test.for(
     'without an original transaction id': signTransaction({ originalTransactionId: undefined }),
     'in the development format': 'dev-first',
   }),
-)('answers 401 for a receipt %s', async ([, receipt], { server }) => {
+)('returns 401 for a receipt %s', async ([, receipt], { server }) => {
   expect((await server.requestSession({ store: 'apple', receipt })).status).toBe(401);
 });
 
@@ -60,7 +60,7 @@ test('keeps a Sandbox purchase apart from a Production purchase with the same id
   expect(sandbox.accountId).not.toBe(production.accountId);
 });
 
-test('answers 503 while the OCSP responder fails', async ({ startInstance }) => {
+test('returns 503 while the OCSP responder fails', async ({ startInstance }) => {
   const chain = createCertificateChain(
     await startMockHttpServer((_request, response) => response.writeHead(500).end()),
   );

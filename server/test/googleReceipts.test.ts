@@ -67,30 +67,30 @@ test.for(
     refunded: createPurchase('CANCELLED'),
     tip: createPurchase('PURCHASED', 'app.chatterdex.tip.medium'),
   }),
-)('answers 401 for a %s purchase', async ([, purchase], { google }) => {
+)('returns 401 for a %s purchase', async ([, purchase], { google }) => {
   google.purchase = purchase;
   expect((await google.requestSession()).status).toBe(401);
 });
 
 test.for([400, 404, 410])(
-  'answers 401 for a forged or other-app token, which Google answers with %i',
+  'returns 401 for a forged or other-app token, which Google rejects with %i',
   async (status, { google }) => {
     google.purchaseStatus = status;
     expect((await google.requestSession()).status).toBe(401);
   },
 );
 
-test.for([401, 403, 429, 500, 503])('answers 503 when Google answers %i', async (status, { google }) => {
+test.for([401, 403, 429, 500, 503])('returns 503 when Google returns %i', async (status, { google }) => {
   google.purchaseStatus = status;
   expect((await google.requestSession()).status).toBe(503);
 });
 
-test("answers 503 when the OAuth endpoint refuses the server's credentials with 400", async ({ google }) => {
+test("returns 503 when the OAuth endpoint refuses the server's credentials with 400", async ({ google }) => {
   google.oauthStatus = 400;
   expect((await google.requestSession()).status).toBe(503);
 });
 
-test('answers 503 when the connection to Google fails', async ({ google }) => {
+test('returns 503 when the connection to Google fails', async ({ google }) => {
   google.isDisconnecting = true;
   expect((await google.requestSession()).status).toBe(503);
 });

@@ -18,7 +18,7 @@ test('forbids caching a pull', async ({ device }) => {
   expect((await device.requestPull()).headers.get('Cache-Control')).toBe('no-store');
 });
 
-test('answers an unknown route in the common error shape', async ({ server }) => {
+test('responds to an unknown route in the common error shape', async ({ server }) => {
   const response = await fetch(`${server.baseUrl}/unknown`);
   expect(response.status).toBe(404);
   expect(await response.json()).toEqual({ message: 'No such route', requestId: response.headers.get('X-Request-Id') });

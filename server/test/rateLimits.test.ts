@@ -19,7 +19,7 @@ async function signInThroughProxy(server: TestServer, headerValues: string[]): P
   return statuses;
 }
 
-test('answers 429 with Retry-After above the account limit', async ({ startInstance }) => {
+test('returns 429 with Retry-After above the account limit', async ({ startInstance }) => {
   const device = await (await startInstance({ rateLimits: { ...UNLIMITED, syncsPerAccount: 0 } })).signIn();
   const response = await device.requestPull();
   expect(response.status).toBe(429);

@@ -16,7 +16,7 @@ test('reports 503 on /health only while PostgreSQL is down', async ({ server, pr
   expect(statuses).toEqual([200, 503, 200]);
 });
 
-test('answers 500, not 401, while PostgreSQL is down', async ({ device, proxy }) => {
+test('returns 500, not 401, while PostgreSQL is down', async ({ device, proxy }) => {
   proxy.stop();
   expect((await device.requestPull()).status).toBe(500);
 });

@@ -37,7 +37,7 @@ test('ends only the oldest session of an account that exceeds the session limit'
 });
 
 test.for(['', 'Bearer', 'Bearer unknown', 'Basic abc', "Bearer '--"])(
-  'answers 401 for the Authorization header "%s"',
+  'returns 401 for the Authorization header "%s"',
   async (header, { server }) => {
     const response = await fetch(`${server.baseUrl}/sync`, { headers: { Authorization: header } });
     expect(response.status).toBe(401);

@@ -19,7 +19,7 @@ test.for([
   ['teamSlots', 'creatureId', 1026],
   ['trophies', 'dexId', 38],
 ] as const)(
-  'answers 400, names the field and stores nothing for %s.%s = %s',
+  'returns 400, names the field and stores nothing for %s.%s = %s',
   async ([kind, field, value], { device }) => {
     const snapshotBefore = await device.pull();
     const [validRecord] = ONE_OF_EACH[kind];
@@ -33,16 +33,16 @@ test.for([
   },
 );
 
-test.for(['', '{"catches":', 'null', '[]', '{}'])('answers 400 for the body "%s"', async (body, { device }) => {
+test.for(['', '{"catches":', 'null', '[]', '{}'])('returns 400 for the body "%s"', async (body, { device }) => {
   expect((await device.requestPush(body)).status).toBe(400);
 });
 
-test('answers 400 for an unknown kind of record instead of discarding it', async ({ device }) => {
+test('returns 400 for an unknown kind of record instead of discarding it', async ({ device }) => {
   const response = await device.requestPush({ ...NO_RECORDS, badges: [{}] });
   expect(await response.json()).toMatchObject({ message: expect.stringContaining('badges') });
 });
 
-test('answers 400 and names `since` when it is not a timestamp', async ({ device }) => {
+test('returns 400 and names `since` when it is not a timestamp', async ({ device }) => {
   const response = await device.requestPull("2027' OR true");
   expect(response.status).toBe(400);
   expect((await response.json()).message).toMatch(/^since: /);
@@ -51,7 +51,7 @@ test('answers 400 and names `since` when it is not a timestamp', async ({ device
 test.for([
   ['store', { store: 'other', receipt: 'dev-first' }],
   ['receipt', { store: 'apple', receipt: '' }],
-] as const)('answers 400 and names an invalid %s', async ([field, body], { server }) => {
+] as const)('returns 400 and names an invalid %s', async ([field, body], { server }) => {
   const response = await server.requestSession(body);
   expect(response.status).toBe(400);
   expect((await response.json()).message).toContain(`${field}: `);
@@ -62,7 +62,7 @@ test('accepts exactly the maximum number of records', async ({ device }) => {
   expect((await device.pull()).catches).toHaveLength(MAX_RECORD_COUNT);
 });
 
-test('answers 413 and stores nothing when all kinds together exceed the record limit', async ({ device }) => {
+test('returns 413 and stores nothing when all kinds together exceed the record limit', async ({ device }) => {
   const response = await device.requestPush({ ...ONE_OF_EACH, catches: createCatches(MAX_RECORD_COUNT - 2) });
   expect(response.status).toBe(413);
   expect(await device.pull()).toMatchObject(NO_RECORDS);
@@ -70,12 +70,12 @@ test('answers 413 and stores nothing when all kinds together exceed the record l
 
 const oversizedBody = JSON.stringify(ONE_OF_EACH).padEnd(MAX_BODY_BYTES + 1);
 
-test('answers 413 and stores nothing for an oversized body', async ({ device }) => {
+test('returns 413 and stores nothing for an oversized body', async ({ device }) => {
   expect((await device.requestPush(oversizedBody)).status).toBe(413);
   expect(await device.pull()).toMatchObject(NO_RECORDS);
 });
 
-test('answers 413 for an oversized body without Content-Length', async ({ server, device }) => {
+test('returns 413 for an oversized body without Content-Length', async ({ server, device }) => {
   const response = await fetch(`${server.baseUrl}/sync`, {
     method: 'POST',
     headers: { ...device.headers, 'Content-Type': 'application/json' },
@@ -85,7 +85,7 @@ test('answers 413 for an oversized body without Content-Length', async ({ server
   expect(response.status).toBe(413);
 });
 
-test('answers 413 for an oversized sign-in', async ({ server }) => {
+test('returns 413 for an oversized sign-in', async ({ server }) => {
   expect((await server.requestSession(oversizedBody)).status).toBe(413);
 });
 

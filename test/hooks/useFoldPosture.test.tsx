@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createSimulatedFoldSensor } from '@/dev/fold/simulatedFoldSensor';
-import { advanceTime, PORTRAIT, press, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
+import { advanceTime, PORTRAIT, pressControl, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
 
 /** Launches on the lid, as the app does; a device that starts flat then has its lid tapped. */
 async function launchFoldable({ device = 'book', hingeAngle = 180, url = '/' } = {}) {
   const foldSensor = createSimulatedFoldSensor({ device, hingeAngle });
   const app = await renderApp({ url, size: UNFOLDED, settings: { lastSeenId: 6 }, services: { foldSensor } });
-  if (url === '/' && hingeAngle === 180) await press('Tap to open');
+  if (url === '/' && hingeAngle === 180) await pressControl('Tap to open');
 
   async function foldTo(...hingeAngles) {
     act(() => hingeAngles.forEach((angle) => foldSensor.configure({ hingeAngle: angle })));
@@ -86,7 +86,7 @@ it('stays on the Dex after Back until the posture changes', async () => {
   const { foldTo, getPathname } = await launchFoldable();
   await foldTo(90);
 
-  await press('Back');
+  await pressControl('Back');
   await foldTo(100);
 
   expect(getPathname()).toBe('/dex');
@@ -95,7 +95,7 @@ it('stays on the Dex after Back until the posture changes', async () => {
 it('opens the Dex when the lid of a closed foldable is tapped', async () => {
   const { getPathname } = await launchFoldable({ hingeAngle: 0 });
 
-  await press('Tap to open');
+  await pressControl('Tap to open');
 
   expect(getPathname()).toBe('/dex');
 });
@@ -108,8 +108,8 @@ it('keeps a linked entry open at launch on a closed foldable', async () => {
 
 it('keeps the entry and the typed digits through closing and unfolding', async () => {
   const { foldTo } = await launchFoldable();
-  await press('4');
-  await press('2');
+  await pressControl('4');
+  await pressControl('2');
 
   for (const hingeAngle of [90, 0, 90, 180]) await foldTo(hingeAngle);
 
@@ -119,7 +119,7 @@ it('keeps the entry and the typed digits through closing and unfolding', async (
 
 it("keeps the data screen's tab when the device folds", async () => {
   const { foldTo } = await launchFoldable({ url: '/data' });
-  await press('Moves', 'tab');
+  await pressControl('Moves', 'tab');
 
   await foldTo(90);
 
@@ -134,4 +134,13 @@ it('keeps another screen and its state when the app moves to the outer display',
   await resizeWindow(PORTRAIT);
 
   expect(screen.getByDisplayValue('eevee')).toBeOnTheScreen();
+});
+
+it('stays on the Dex when the device bends while search is open', async () => {
+  const { foldTo, getPathname } = await launchFoldable();
+  await pressControl('Search by name');
+
+  await foldTo(90);
+
+  expect(getPathname()).toBe('/dex');
 });

@@ -43,7 +43,7 @@ describe('createDeviceSpeaker', () => {
     expect(await createDeviceSpeaker().getVoices()).toEqual([]);
   });
 
-  it('lists no voices when the engine never answers', async () => {
+  it('lists no voices when the engine never responds', async () => {
     jest.useFakeTimers();
     jest.mocked(Speech.getAvailableVoicesAsync).mockReturnValue(new Promise(() => undefined));
 

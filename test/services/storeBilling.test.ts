@@ -123,12 +123,12 @@ describe('tip', () => {
     expect(store.purchase.mock.calls).toEqual([['app.chatterdex.tip.small']]);
   });
 
-  it('consumes a leftover tip before buying it again', async () => {
+  it('consumes an unconsumed tip before buying it again', async () => {
     store.purchase.mockRejectedValueOnce(createStoreError('ERR_ALREADY_OWNED')).mockResolvedValue(TIP);
-    store.getPurchases.mockResolvedValue([{ ...TIP, finishToken: 'leftover-token' }]);
+    store.getPurchases.mockResolvedValue([{ ...TIP, finishToken: 'unconsumed-token' }]);
 
     expect(await billing.tip('small')).toEqual({ status: 'success' });
-    expect(store.finishPurchase.mock.calls.map(([token]) => token)).toEqual(['leftover-token', 'tip-token']);
+    expect(store.finishPurchase.mock.calls.map(([token]) => token)).toEqual(['unconsumed-token', 'tip-token']);
   });
 });
 
@@ -180,7 +180,7 @@ describe('getReceipt', () => {
     expect(store.syncPurchases).not.toHaveBeenCalled();
   });
 
-  it('returns null when the store does not answer', async () => {
+  it('returns null when the store does not respond', async () => {
     store.getPurchases.mockRejectedValue(createStoreError('ERR_STORE'));
 
     expect(await billing.getReceipt()).toBeNull();
@@ -225,7 +225,7 @@ describe('subscribeToEntitlement', () => {
     expect(listener.mock.calls).toEqual([[OWNED], [NOT_OWNED]]);
   });
 
-  it('does not revoke on an empty answer while offline', async () => {
+  it('does not revoke on an empty response while offline', async () => {
     setConnected(false);
 
     await subscribe();
@@ -257,7 +257,7 @@ describe('subscribeToEntitlement', () => {
     expect(listener.mock.calls).toEqual([[OWNED]]);
   });
 
-  it('drops the answer to a query that outlives the subscription', async () => {
+  it('drops the response to a query that outlives the subscription', async () => {
     billing.subscribeToEntitlement(listener)();
     await flushPromises();
 

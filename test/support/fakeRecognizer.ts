@@ -2,7 +2,7 @@ import type { Recognizer } from '@/services/recognizer';
 import type { Guess } from '@/types/scan';
 
 export interface FakeRecognizer extends Recognizer {
-  /** The answer to every frame. */
+  /** The result for every frame. */
   guesses: Guess[];
   loadError: Error | null;
   frameCount: number;

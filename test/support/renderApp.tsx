@@ -53,7 +53,7 @@ export async function renderApp({
 }
 
 /** Presses the control with the accessibility label `name`. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

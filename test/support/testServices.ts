@@ -5,6 +5,7 @@ import { createBlankFrameSource } from '@/dev/scan/devFrameSources';
 import { createFakeSpeaker } from '@/dev/speech/fakeSpeaker';
 import { createMemoryServer } from '@/dev/sync/memoryServer';
 import { createMemoryTokenStore } from '@/dev/sync/memoryTokenStore';
+import { createDevFontScale } from '@/dev/text/devFontScale';
 import { createTestDatabase } from '@/test/support/testDatabase';
 import { createFakeRecognizer } from '@/test/support/fakeRecognizer';
 
@@ -14,6 +15,7 @@ export async function createTestServices({ hasPlus = false } = {}) {
     billing: createFakeBilling({ isPlusOwned: hasPlus }),
     database: await createTestDatabase(),
     foldSensor: createSimulatedFoldSensor(),
+    fontScale: createDevFontScale(),
     frameSource: createBlankFrameSource(),
     recognizer: createFakeRecognizer(),
     screenReader: { isEnabled: () => false },

@@ -101,7 +101,7 @@ describe.each(BACKENDS)('$name', ({ startBackend }) => {
     expect((await account.pull()).favourites).toEqual(favourites);
   });
 
-  it('answers a cursor older than a purged tombstone with a full snapshot', async () => {
+  it('responds to a cursor older than a purged tombstone with a full snapshot', async () => {
     await account.push(ALL_RECORDS);
     const { cursor } = await account.pull();
     await account.push({ catches: [{ ...CATCH, ...LATER_DELETION }] });
@@ -119,12 +119,12 @@ describe.each(BACKENDS)('$name', ({ startBackend }) => {
   it.each([
     [400, 'an id out of range', [CATCH, { ...CATCH, creatureId: 1026 }]],
     [413, 'more than 10,000 records', Array(10_001).fill(CATCH)],
-  ])('answers %i and stores nothing for %s', async (status, _description, catches) => {
+  ])('returns %i and stores nothing for %s', async (status, _description, catches) => {
     expect(await account.getStatus({ method: 'POST', data: { ...ALL_RECORDS, catches } })).toBe(status);
     expect(await account.pull()).toMatchObject(NO_RECORDS);
   });
 
-  it('answers 400 for a cursor that is not a timestamp', async () => {
+  it('returns 400 for a cursor that is not a timestamp', async () => {
     expect(await account.getStatus({ params: { since: 'yesterday' } })).toBe(400);
   });
 

@@ -5,7 +5,7 @@ import { createSyncClient, SYNC_TIMEOUT_MS } from '@/axios/syncClient';
 import { createMemoryServer } from '@/dev/sync/memoryServer';
 import { EDIT_DEBOUNCE_MS } from '@/hooks/useSyncTriggers';
 import { toggleFavourite } from '@/redux/collection/thunks';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
 
 const SIGN_IN_LABEL = 'Sign in again, Your collection is safe on this phone';
 const RETRY_LABEL = 'Try again, Your collection is safe on this phone';
@@ -35,7 +35,7 @@ async function changeAppState(appState) {
 describe('the row', () => {
   it('opens the unlock screen for a free user', async () => {
     const { getPathname } = await renderSettings({ hasPlus: false });
-    await press('Cloud sync, needs Plus');
+    await pressControl('Cloud sync, needs Plus');
     expect(getPathname()).toBe('/plus');
   });
 
@@ -43,7 +43,7 @@ describe('the row', () => {
     await renderSettings({ syncOn: false });
     expect(screen.getByText('Off')).toBeOnTheScreen();
     server.delayMs = 1000;
-    await press('Cloud sync', 'switch');
+    await pressControl('Cloud sync', 'switch');
     expect(screen.getByText('Syncing…')).toBeOnTheScreen();
     await advanceTime(2000);
     expect(screen.getByText('Last synced just now')).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('the row', () => {
   ])('shows and announces the reason while the server is %s', async (mode, expectedText) => {
     await renderSettings();
     Object.assign(server, { mode });
-    await press('Sync now');
+    await pressControl('Sync now');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedText);
   });
@@ -74,7 +74,7 @@ describe('the row', () => {
   it('times out after 10 s', async () => {
     await renderSettings();
     server.delayMs = 60_000;
-    await press('Sync now');
+    await pressControl('Sync now');
     await advanceTime(SYNC_TIMEOUT_MS - 1);
     expect(screen.getByText('Syncing…')).toBeOnTheScreen();
     await advanceTime(1);
@@ -88,7 +88,7 @@ describe('the row', () => {
     server.mode = mode;
     await renderSettings();
     server.mode = 'online';
-    await press(label);
+    await pressControl(label);
     expect(screen.getByText('Last synced just now')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { findAccountId } from '../accounts/sessions.ts';
 import type { Database } from '../db/database.ts';
 import type { AppEnv } from './context.ts';
 
-/** Answers 401 for a malformed header too. Hono's `bearerAuth` answers 400, after which the app would not sign in again. */
+/** Returns 401 for a malformed header too. Hono's `bearerAuth` returns 400, after which the app would not sign in again. */
 export function requireSession(database: Database): MiddlewareHandler<AppEnv> {
   return async (context, next) => {
     const token = /^Bearer (\S+)$/i.exec(context.req.header('Authorization') ?? '')?.[1];

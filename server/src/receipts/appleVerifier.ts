@@ -20,7 +20,7 @@ function checkTransaction(transaction: JWSTransactionDecodedPayload): Verificati
   if (revocationDate !== undefined) return { outcome: 'rejected', reason: 'revocationDate is set' };
   if (!originalTransactionId) return { outcome: 'rejected', reason: 'originalTransactionId is missing' };
 
-  // Sandbox ids are unrelated to production ids. `appTransactionId` survives a repurchase, but is optional.
+  // Sandbox ids are unrelated to production ids. `appTransactionId` is constant across repurchases, but is optional.
   const prefix = `apple:${String(environment)}`;
   const accountKeys = [`${prefix}:transaction:${originalTransactionId}`];
   if (appTransactionId) accountKeys.unshift(`${prefix}:app:${appTransactionId}`);

@@ -35,7 +35,7 @@ export function createGoogleVerifier({ authClient, rootUrl }: GoogleVerifierOpti
   const { productsv2 } = androidpublisher({ version: 'v3', auth: authClient, rootUrl }).purchases;
 
   return async (purchaseToken) => {
-    // A separate step, because the OAuth endpoint also answers 400, for invalid server credentials.
+    // A separate step, because the OAuth endpoint also returns 400, for invalid server credentials.
     try {
       await authClient.getAccessToken();
     } catch (error) {

@@ -6,7 +6,7 @@ import { purgeTombstones } from '../../src/sync/purgeTombstones.ts';
 import { createTestDatabase } from './testDatabase.ts';
 import { startTestServer } from './testServer.ts';
 
-// The app's contract and browser tests fork this file. It sends its port, answers each command, and drops its database
+// The app's contract and browser tests fork this file. It sends its port, replies to each command, and drops its database
 // when the parent disconnects.
 
 type Command = { name: 'advanceClock'; milliseconds: number } | { name: 'resetAccounts' };

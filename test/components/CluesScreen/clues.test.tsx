@@ -5,7 +5,7 @@ import { getCreature } from '@/catalog/creatures';
 import * as entryText from '@/catalog/entryText';
 import { createFakeSpeaker, FAKE_WORD_DURATION_MS } from '@/dev/speech/fakeSpeaker';
 import { NAME_MASK } from '@/domain/clueMask';
-import { advanceTime, LANDSCAPE, press, renderApp, resizeWindow } from '@/test/support/renderApp';
+import { advanceTime, LANDSCAPE, pressControl, renderApp, resizeWindow } from '@/test/support/renderApp';
 
 const ALL_CLUE_LABELS = [
   'Clue 1, Entry: A beep grows into beep.',
@@ -26,7 +26,7 @@ async function pressSpeakerKey() {
 }
 
 async function typeGuess(query) {
-  await press('Your guess');
+  await pressControl('Your guess');
   fireEvent.changeText(screen.getByLabelText('Name or number'), query);
   await advanceTime();
 }
@@ -107,14 +107,14 @@ describe('a round in progress', () => {
   it('repeats the clues without using another', async () => {
     const app = await renderClues({ clueCount: 1 });
 
-    await press('Hear again');
+    await pressControl('Hear again');
     await advanceTime(10 * FAKE_WORD_DURATION_MS);
 
     expect(getSpokenTexts(app)).toEqual(['Entry.', 'A beep grows into beep.']);
     expect(screen.getByText('Worth 4')).toBeOnTheScreen();
   });
 
-  it('survives rotation', async () => {
+  it('is kept after rotation', async () => {
     await renderClues({ clueCount: 1 });
     await pressSpeakerKey();
 
@@ -123,7 +123,7 @@ describe('a round in progress', () => {
     expect(getRevealedClueLabels()).toEqual(ALL_CLUE_LABELS.slice(0, 2));
   });
 
-  it('survives a restart', async () => {
+  it('is kept after a restart', async () => {
     const app = await renderClues({ clueCount: 1 });
     await pressSpeakerKey();
 
@@ -160,7 +160,7 @@ describe('guessing', () => {
     await renderClues({ clueCount: 2 });
     await typeGuess('bulb');
 
-    await press('Bulbasaur');
+    await pressControl('Bulbasaur');
 
     expect(screen.getByLabelText('Score: 3')).toBeOnTheScreen();
   });
@@ -205,7 +205,7 @@ describe('giving up', () => {
   it('reveals the creature and scores 0', async () => {
     await renderClues({ clueCount: 1 });
 
-    await press('Give up');
+    await pressControl('Give up');
 
     expect(screen.getByRole('heading', { name: 'Bulbasaur' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
@@ -213,9 +213,9 @@ describe('giving up', () => {
 
   it('leads to a new round with no clue revealed', async () => {
     await renderClues({ clueCount: 1 });
-    await press('Give up');
+    await pressControl('Give up');
 
-    await press('Play again');
+    await pressControl('Play again');
 
     expect(getRevealedClueLabels()).toEqual([]);
   });

@@ -6,11 +6,11 @@ import { getAbilityDescription } from '@/catalog/abilities';
 import { getCreature } from '@/catalog/creatures';
 import { getEntryText } from '@/catalog/entryText';
 import { buildLocations } from '@/domain/dataTabs';
-import { advanceTime, LANDSCAPE, press, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
+import { advanceTime, LANDSCAPE, pressControl, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
 
 async function openTab(name, id, options = {}) {
   const app = await renderApp({ url: `/data?id=${id}`, ...options });
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
   return app;
 }
 
@@ -39,8 +39,8 @@ describe('navigation', () => {
     fireEvent.press(screen.getByLabelText(getEntryText(6, 'en')));
     await advanceTime();
 
-    await press('Next entry');
-    await press('Back');
+    await pressControl('Next entry');
+    await pressControl('Back');
 
     expect(screen.getByLabelText(getEntryText(7, 'en'))).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('navigation', () => {
   it('wraps from the first creature to the last and keeps the tab', async () => {
     await openTab('Moves', 1);
 
-    await press('Previous entry');
+    await pressControl('Previous entry');
 
     expect(screen.getByRole('heading', { name: 'Pecharunt' })).toBeOnTheScreen();
     expect(getSelectedTabName()).toBe('Moves');
@@ -143,7 +143,7 @@ describe('Evolutions', () => {
   it('opens a stage when it is tapped', async () => {
     await openTab('Evolutions', 133);
 
-    await press('Jolteon. Use the Thunder Stone');
+    await pressControl('Jolteon. Use the Thunder Stone');
 
     expect(screen.getByRole('heading', { name: 'Jolteon' })).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('Evolutions', () => {
     await openTab('Evolutions', 65);
     expect(screen.queryByText('Use the Linking Cord')).toBeNull();
 
-    await press('Alakazam: 1 more way');
+    await pressControl('Alakazam: 1 more way');
 
     expect(screen.getByText('Use the Linking Cord')).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe('Where to find', () => {
     const games = buildLocations(getCreature(129), 'en', getFixedT('en'));
     const { name, locations } = games.find(({ gameSlug }) => gameSlug === 'sword');
 
-    await press(`${name}, ${locations.length} places`);
+    await pressControl(`${name}, ${locations.length} places`);
 
     expect(screen.getByText(locations[0].name)).toBeOnTheScreen();
     expect(screen.queryByText(locations.at(-1).name)).toBeNull();
@@ -205,7 +205,7 @@ describe('Where to find', () => {
     await openTab('Where to find', 154, { hasPlus: true });
     expect(screen.getByText('No location data')).toBeOnTheScreen();
 
-    await press('See Bayleef');
+    await pressControl('See Bayleef');
 
     expect(screen.getByRole('heading', { name: 'Bayleef' })).toBeOnTheScreen();
   });

@@ -2,15 +2,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getEntryText } from '@/catalog/entryText';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function typeDigits(digits) {
-  for (const digit of digits) await press(digit);
+  for (const digit of digits) await pressControl(digit);
 }
 
 async function enterNumber(digits) {
   await typeDigits(digits);
-  await press('OK');
+  await pressControl('OK');
 }
 
 it('shows the sprite and text of entry 25 and starts speech when 25 is keyed', async () => {
@@ -60,7 +60,7 @@ it('removes the last digit with the delete key', async () => {
   await renderApp();
   await typeDigits('251');
 
-  await press('Delete digit');
+  await pressControl('Delete digit');
 
   expect(screen.getByLabelText('Number 25')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ it('removes the last digit with the delete key', async () => {
 it('reads the entry again when OK is pressed with no digits', async () => {
   const { services } = await renderApp();
 
-  await press('OK');
+  await pressControl('OK');
 
   expect(services.speaker.utterances.map(({ text }) => text)).toEqual([
     'Bulbasaur. Seed Pokémon.',
@@ -79,7 +79,7 @@ it('reads the entry again when OK is pressed with no digits', async () => {
 it('wraps from the first entry to the last', async () => {
   await renderApp();
 
-  await press('Previous entry');
+  await pressControl('Previous entry');
 
   expect(screen.getByRole('heading', { name: 'Pecharunt' })).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ it('repeats an arrow until it is released', async () => {
 });
 
 async function searchFor(query) {
-  await press('Search by name');
+  await pressControl('Search by name');
   fireEvent.changeText(screen.getByLabelText('Name or number'), query);
   await advanceTime();
 }
@@ -106,7 +106,7 @@ describe('lid', () => {
   it('opens the Dex at the last entry seen when tapped', async () => {
     await renderApp({ url: '/', settings: { lastSeenId: 133 } });
 
-    await press('Tap to open');
+    await pressControl('Tap to open');
     await advanceTime(1000);
 
     expect(screen.getByRole('heading', { name: 'Eevee' })).toBeOnTheScreen();
@@ -159,7 +159,7 @@ describe('search', () => {
     await renderApp();
     await searchFor(' FLABEBE ');
 
-    await press('Flabébé');
+    await pressControl('Flabébé');
 
     expect(screen.getByRole('heading', { name: 'Flabébé' })).toBeOnTheScreen();
   });
@@ -190,10 +190,10 @@ describe('Browse', () => {
   it('counts the entries that pass the type and region filters', async () => {
     await renderApp({ url: '/browse' });
 
-    await press('Type');
-    await press('Dragon', 'radio');
-    await press('Region');
-    await press('Kanto', 'radio');
+    await pressControl('Type');
+    await pressControl('Dragon', 'radio');
+    await pressControl('Region');
+    await pressControl('Kanto', 'radio');
 
     expect(screen.getByText('3 entries')).toBeOnTheScreen();
   });
@@ -201,18 +201,18 @@ describe('Browse', () => {
   it('opens the pressed entry', async () => {
     await renderApp({ url: '/browse' });
 
-    await press('Number 4, Charmander');
+    await pressControl('Number 4, Charmander');
 
     expect(screen.getByRole('heading', { name: 'Charmander' })).toBeOnTheScreen();
   });
 
   it('returns from an entry to the list', async () => {
     const { getPathname } = await renderApp();
-    await press('Menu');
-    await press('Browse all');
-    await press('Number 4, Charmander');
+    await pressControl('Menu');
+    await pressControl('Browse all');
+    await pressControl('Number 4, Charmander');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getPathname()).toBe('/browse');
   });
@@ -221,7 +221,25 @@ describe('Browse', () => {
 it('offers the Dex on an unknown route', async () => {
   const { getPathname } = await renderApp({ url: '/nowhere' });
 
-  await press('Open the Dex');
+  await pressControl('Open the Dex');
 
   expect(getPathname()).toBe('/dex');
+});
+
+it('returns to the first Dex after a menu trip from a list entry', async () => {
+  await renderApp();
+  for (const name of ['Menu', 'Browse all', 'Number 4, Charmander', 'Menu', 'Settings']) await pressControl(name);
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: 'Charmander' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
+it('limits the size and line height of a key label to 130% of the default', async () => {
+  const { services } = await renderApp();
+
+  act(() => services.fontScale.set(2));
+
+  expect(screen.getByText('OK')).toHaveStyle({ fontSize: 17 * 1.3, lineHeight: 23 * 1.3 });
 });

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { getEntryText } from '@/catalog/entryText';
 import { createFakeSpeaker, FAKE_WORD_DURATION_MS } from '@/dev/speech/fakeSpeaker';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
 
 const mockRenderCounts = { sprite: 0, words: 0, text: 0, icon: 0 };
 
@@ -71,7 +71,7 @@ it('re-renders no sprite on a digit key', async () => {
   await renderApp();
   resetRenderCounts();
 
-  await press('2');
+  await pressControl('2');
 
   expect(screen.getByLabelText('Number 2')).toBeOnTheScreen();
   expect(mockRenderCounts.sprite).toBe(0);
@@ -80,7 +80,7 @@ it('re-renders no sprite on a digit key', async () => {
 it('does not finish the previous entry after the entry changes', async () => {
   const { services } = await renderApp({ url: '/dex?id=25' });
 
-  await press('Next entry');
+  await pressControl('Next entry');
   await advanceTime(30_000);
 
   expect(getSpokenTexts(services)).toEqual(['Pikachu. Mouse Pokémon.', 'Raichu. Mouse Pokémon.', expect.any(String)]);
@@ -89,7 +89,7 @@ it('does not finish the previous entry after the entry changes', async () => {
 it('stops speech with the speaker key', async () => {
   const { services } = await renderApp();
 
-  await press('Stop reading');
+  await pressControl('Stop reading');
   await advanceTime(30_000);
 
   expect(getSpokenTexts(services)).toHaveLength(1);
@@ -98,8 +98,8 @@ it('stops speech with the speaker key', async () => {
 it('stops speech when another screen opens', async () => {
   const { services } = await renderApp();
 
-  await press('Menu');
-  await press('Settings');
+  await pressControl('Menu');
+  await pressControl('Settings');
   await advanceTime(30_000);
 
   expect(getSpokenTexts(services)).toHaveLength(1);
@@ -118,7 +118,7 @@ it('stops speech when the app enters the background', async () => {
 it('reads an entry that a list opens', async () => {
   const { services } = await renderApp({ url: '/browse' });
 
-  await press('Number 4, Charmander');
+  await pressControl('Number 4, Charmander');
 
   expect(getSpokenTexts(services)).toEqual(['Charmander. Lizard Pokémon.']);
 });
@@ -126,7 +126,7 @@ it('reads an entry that a list opens', async () => {
 it('reads nothing automatically when reading aloud is off', async () => {
   const { services } = await renderApp({ settings: { readAloud: false } });
 
-  await press('Next entry');
+  await pressControl('Next entry');
 
   expect(getSpokenTexts(services)).toEqual([]);
 });
@@ -134,7 +134,7 @@ it('reads nothing automatically when reading aloud is off', async () => {
 it('reads with the speaker key when reading aloud is off', async () => {
   const { services } = await renderApp({ settings: { readAloud: false } });
 
-  await press('Read aloud');
+  await pressControl('Read aloud');
 
   expect(getSpokenTexts(services)).toEqual(['Bulbasaur. Seed Pokémon.']);
 });

@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeBilling } from '@/dev/billing/fakeBilling';
 import { selectHasPlus } from '@/redux/entitlement/slice';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
 
 const UNLOCK_LABEL = 'Unlock for $4.99';
 
 async function buyWithOutcome(outcome) {
   const app = await renderApp({ url: '/plus' });
   app.services.billing.outcome = outcome;
-  await press(UNLOCK_LABEL);
+  await pressControl(UNLOCK_LABEL);
   return app;
 }
 
@@ -38,7 +38,7 @@ it('changes nothing when the purchase is cancelled', async () => {
   const stateBefore = store.getState();
   services.billing.outcome = 'cancel';
 
-  await press(UNLOCK_LABEL);
+  await pressControl(UNLOCK_LABEL);
 
   expect(store.getState()).toEqual(stateBefore);
 });
@@ -64,7 +64,7 @@ it('unlocks Plus when a pending purchase is approved', async () => {
 
 it('buys once on a double tap', async () => {
   const { services } = await renderApp({ url: '/settings' });
-  await press('Leave a tip');
+  await pressControl('Leave a tip');
   const tipRow = screen.getByRole('button', { name: 'Small tip, $0.99' });
 
   act(() => {
@@ -79,8 +79,8 @@ it('buys once on a double tap', async () => {
 it('thanks the user for a tip and unlocks nothing', async () => {
   const { store } = await renderApp({ url: '/settings' });
 
-  await press('Leave a tip');
-  await press('Large tip, $6.99');
+  await pressControl('Leave a tip');
+  await pressControl('Large tip, $6.99');
 
   expect(screen.getByText('Thank you for the tip!')).toBeOnTheScreen();
   expect(selectHasPlus(store.getState())).toBe(false);
@@ -91,7 +91,7 @@ it('shows the price on retry after being offline', async () => {
   await renderApp({ url: '/plus', services: { billing } });
   billing.outcome = 'success';
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('button', { name: UNLOCK_LABEL })).toBeOnTheScreen();
 });
@@ -99,7 +99,7 @@ it('shows the price on retry after being offline', async () => {
 it('restores a purchase that the store holds', async () => {
   const { store } = await renderApp({ url: '/plus', services: { billing: createFakeBilling({ isPlusOwned: true }) } });
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(selectHasPlus(store.getState())).toBe(true);
 });
@@ -107,7 +107,7 @@ it('restores a purchase that the store holds', async () => {
 it('says when there is nothing to restore', async () => {
   await renderApp({ url: '/plus' });
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText('This store account has no purchase to restore')).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ it('keeps Plus when a restore is attempted offline', async () => {
   const { services, store } = await renderApp({ url: '/settings', hasPlus: true });
   services.billing.outcome = 'offline';
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(selectHasPlus(store.getState())).toBe(true);
 });

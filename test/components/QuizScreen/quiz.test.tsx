@@ -6,7 +6,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getCreature } from '@/catalog/creatures';
 import { FAKE_WORD_DURATION_MS } from '@/dev/speech/fakeSpeaker';
 import { selectQuiz } from '@/redux/quiz/slice';
-import { advanceTime, LANDSCAPE, press, renderApp, resizeWindow } from '@/test/support/renderApp';
+import { advanceTime, LANDSCAPE, pressControl, renderApp, resizeWindow } from '@/test/support/renderApp';
 
 const QUESTION = { creatureId: 94, choiceIds: [36, 94, 29, 302], selectedId: null };
 
@@ -17,7 +17,7 @@ async function renderQuiz(storedFields = {}, options = {}) {
 }
 
 async function reopenQuiz() {
-  await press('Back');
+  await pressControl('Back');
   act(() => router.push('/quiz'));
   await advanceTime();
 }
@@ -28,8 +28,8 @@ async function restartApp(app) {
 }
 
 async function selectRegion(name) {
-  await press(/^Region/);
-  await press(name, 'radio');
+  await pressControl(/^Region/);
+  await pressControl(name, 'radio');
 }
 
 function getQuestion({ store }) {
@@ -49,7 +49,7 @@ describe('answering', () => {
   it('shows a streak of 0 and keeps the best of 4 after a wrong answer on a streak of 4', async () => {
     await renderQuiz();
 
-    await press('Sableye');
+    await pressControl('Sableye');
 
     expect(screen.getByLabelText('Streak: 0')).toBeOnTheScreen();
     expect(screen.getByLabelText('Best: 4')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ describe('answering', () => {
   it('marks the right and the wrong choice after a wrong answer', async () => {
     await renderQuiz();
 
-    await press('Sableye');
+    await pressControl('Sableye');
 
     expect(screen.getByLabelText('Gengar, correct answer')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sableye, wrong answer')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('answering', () => {
   it('reveals and speaks the creature after a correct answer', async () => {
     const { services } = await renderQuiz();
 
-    await press('Gengar');
+    await pressControl('Gengar');
 
     expect(screen.getByTestId('sprite-94')).toBeOnTheScreen();
     expect(services.speaker.utterances.at(-1).text).toBe('Correct! It’s Gengar!');
@@ -80,7 +80,7 @@ describe('answering', () => {
     const playNotification = jest.spyOn(Haptics, 'notificationAsync');
     await renderQuiz();
 
-    await press(name);
+    await pressControl(name);
 
     expect(playNotification).toHaveBeenLastCalledWith(expectedType);
   });
@@ -98,16 +98,16 @@ describe('answering', () => {
   it('celebrates the answer that exceeds the earlier best', async () => {
     await renderQuiz({ previousBestStreak: 4 });
 
-    await press('Gengar');
+    await pressControl('Gengar');
 
     expect(screen.getByText('New record!')).toBeOnTheScreen();
   });
 
   it('opens the revealed entry', async () => {
     const app = await renderQuiz();
-    await press('Gengar');
+    await pressControl('Gengar');
 
-    await press('See entry');
+    await pressControl('See entry');
 
     expect(app.getPathname()).toBe('/dex');
     expect(screen.getByRole('heading', { name: 'Gengar' })).toBeOnTheScreen();
@@ -117,7 +117,7 @@ describe('answering', () => {
 describe('an unanswered question', () => {
   it('mounts only the black silhouette after a reveal', async () => {
     await renderQuiz();
-    await press('Gengar');
+    await pressControl('Gengar');
 
     fireEvent.press(screen.getByRole('button', { name: 'Next' }));
 
@@ -136,7 +136,7 @@ describe('an unanswered question', () => {
   it('reads the choices in order', async () => {
     const { services } = await renderQuiz();
 
-    await press('Read the names');
+    await pressControl('Read the names');
     await advanceTime(6 * FAKE_WORD_DURATION_MS);
 
     expect(services.speaker.utterances.map(({ text }) => text)).toEqual([
@@ -150,22 +150,22 @@ describe('an unanswered question', () => {
   it('highlights the choice that is being read', async () => {
     await renderQuiz();
 
-    await press('Read the names');
+    await pressControl('Read the names');
     await advanceTime(FAKE_WORD_DURATION_MS);
 
     expect(screen.getByTestId('spoken-choice')).toHaveTextContent('Gengar');
   });
 
-  it('survives rotation', async () => {
+  it('is kept after rotation', async () => {
     await renderQuiz();
 
     await resizeWindow(LANDSCAPE);
-    await press('Gengar');
+    await pressControl('Gengar');
 
     expect(screen.getByLabelText('Streak: 5')).toBeOnTheScreen();
   });
 
-  it('survives leaving and reopening the quiz', async () => {
+  it('is kept after leaving and reopening the quiz', async () => {
     const app = await renderQuiz();
 
     await reopenQuiz();
@@ -195,8 +195,8 @@ describe('the region filter', () => {
     const app = await renderQuiz();
     await selectRegion('Johto');
 
-    await press('Gengar');
-    await press('Next');
+    await pressControl('Gengar');
+    await pressControl('Next');
 
     expect(getCreature(getQuestion(app).creatureId).originRegion).toBe('johto');
   });
@@ -205,7 +205,7 @@ describe('the region filter', () => {
 describe('storage', () => {
   it('does not offer an answered question again when the quiz is reopened', async () => {
     const app = await renderQuiz({ recentIds: [94] });
-    await press('Gengar');
+    await pressControl('Gengar');
 
     await reopenQuiz();
 
@@ -214,7 +214,7 @@ describe('storage', () => {
 
   it('keeps the streaks after a restart', async () => {
     const app = await renderQuiz({ bestStreak: 9 });
-    await press('Gengar');
+    await pressControl('Gengar');
 
     await restartApp(app);
 
@@ -225,7 +225,7 @@ describe('storage', () => {
   it('does not repeat a recent creature after a restart', async () => {
     jest.spyOn(Math, 'random').mockReturnValue(0);
     const app = await renderApp({ url: '/quiz' });
-    await press('Bulbasaur');
+    await pressControl('Bulbasaur');
 
     expect(getQuestion(await restartApp(app)).creatureId).toBe(2);
   });
@@ -244,7 +244,7 @@ describe('storage', () => {
     await renderQuiz();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
 
-    await press('Sableye');
+    await pressControl('Sableye');
 
     expect(screen.getByLabelText('Streak: 0')).toBeOnTheScreen();
   });

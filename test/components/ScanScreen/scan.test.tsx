@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { createFakeRecognizer } from '@/test/support/fakeRecognizer';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-camera', () => {
@@ -32,7 +32,7 @@ async function changeAppState(status) {
 
 async function openScan(recognizer = createFakeRecognizer()) {
   const app = await renderApp({ services: { recognizer } });
-  await press('Lens: scan with the camera');
+  await pressControl('Lens: scan with the camera');
   return app;
 }
 
@@ -68,7 +68,7 @@ describe('permission', () => {
     camera.getCameraPermissionsAsync.mockResolvedValue(DENIED);
 
     await openScan();
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(screen.getByText(/The lens needs the camera/)).toBeOnTheScreen();
     expect(screen.queryByTestId('camera-preview')).toBeNull();
@@ -159,7 +159,7 @@ describe('camera', () => {
 
   it.each([
     ['the app enters the background', () => changeAppState('background')],
-    ['the screen is left', () => press('Back')],
+    ['the screen is left', () => pressControl('Back')],
   ])('stops capturing when %s', async (_, leave) => {
     const { recognizer } = await startScan(0.6);
 
@@ -173,7 +173,7 @@ describe('camera', () => {
   it('switches the torch on', async () => {
     await startScan(0.6);
 
-    await press('Turn the torch on');
+    await pressControl('Turn the torch on');
 
     expect(screen.getByTestId('camera-preview')).toHaveProp('enableTorch', true);
   });
@@ -182,7 +182,7 @@ describe('camera', () => {
     const { services } = await startScan(0.6);
     expect(services.foldSensor.getState().isOuterDisplayLit).toBe(true);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(services.foldSensor.getState().isOuterDisplayLit).toBe(false);
   });
@@ -202,8 +202,21 @@ describe('camera', () => {
     expect(screen.getByText('The scanner did not start')).toBeOnTheScreen();
 
     recognizer.loadError = null;
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
   });
+});
+
+it('keeps the back key of a Dex that a list opened after a match', async () => {
+  await renderApp({ url: '/browse', services: { recognizer: createFakeRecognizer(createGuesses(0.6)) } });
+  await pressControl('Number 4, Charmander');
+  await pressControl('Scan');
+  fireEvent(screen.getByTestId('camera-preview'), 'cameraReady');
+  await advanceTime(500);
+
+  await pressControl('Pikachu, 60% match');
+
+  expect(screen.getByRole('heading', { name: 'Pikachu' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { screen } from 'expo-router/testing-library';
 
-import { press, renderApp } from '@/test/support/renderApp';
+import { pressControl, renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
@@ -23,14 +23,14 @@ it('follows the first supported language and the units of the device at first la
 it('translates the screen when the language changes', async () => {
   await renderApp({ url: '/settings' });
 
-  await press('Italiano', 'radio');
+  await pressControl('Italiano', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Impostazioni' })).toBeOnTheScreen();
 });
 
 it('keeps a setting after a restart', async () => {
   const { unmount } = await renderApp({ url: '/settings' });
-  await press('Imperial', 'radio');
+  await pressControl('Imperial', 'radio');
   unmount();
 
   await renderApp({ url: '/settings' });
@@ -59,7 +59,7 @@ it('reverts a setting and says so when it cannot be saved', async () => {
   await renderApp({ url: '/settings' });
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
 
-  await press('Imperial', 'radio');
+  await pressControl('Imperial', 'radio');
 
   expect(getOption('Metric')).toBeChecked();
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
@@ -69,7 +69,7 @@ it('loads the stored settings on retry after storage could not be read', async (
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Storage unavailable'));
   await renderApp({ url: '/settings', settings: { units: 'imperial' } });
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getOption('Imperial')).toBeChecked();
 });
@@ -77,7 +77,7 @@ it('loads the stored settings on retry after storage could not be read', async (
 it('plays a sample of a locked voice without selecting it', async () => {
   const { services } = await renderApp({ url: '/settings' });
 
-  await press('Robot, needs Plus', 'radio');
+  await pressControl('Robot, needs Plus', 'radio');
 
   expect(services.speaker.utterances).toMatchObject([{ pitch: 0.5 }]);
   expect(getOption('Classic')).toBeChecked();
@@ -86,7 +86,7 @@ it('plays a sample of a locked voice without selecting it', async () => {
 it('opens the unlock screen for a locked case colour', async () => {
   const { getPathname } = await renderApp({ url: '/settings' });
 
-  await press('Blue, needs Plus', 'radio');
+  await pressControl('Blue, needs Plus', 'radio');
 
   expect(getPathname()).toBe('/plus');
 });
@@ -94,7 +94,7 @@ it('opens the unlock screen for a locked case colour', async () => {
 it('selects a case colour with Plus', async () => {
   await renderApp({ url: '/settings', hasPlus: true });
 
-  await press('Blue', 'radio');
+  await pressControl('Blue', 'radio');
 
   expect(getOption('Blue')).toBeChecked();
 });
@@ -102,7 +102,7 @@ it('selects a case colour with Plus', async () => {
 it('says in Credits that a model wrote our own text', async () => {
   await renderApp({ url: '/settings' });
 
-  await press('Credits');
+  await pressControl('Credits');
 
   expect(screen.getByText(/entries 808 to 1025.+language model wrote them/)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { findDex } from '@/catalog/dexes';
 import { AppText } from '@/components/ui/AppText';
 import { writeEdit } from '@/db/collection';
 import { trophiesAwarded } from '@/redux/collection/slice';
-import { advanceTime, LANDSCAPE, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, LANDSCAPE, pressControl, renderApp } from '@/test/support/renderApp';
 import { createTestDatabase, queryRows, rejectWrites } from '@/test/support/testDatabase';
 
 // Every component of these screens renders text, so the calls show which components rendered.
@@ -66,7 +66,7 @@ describe('without Plus', () => {
   it('opens the unlock screen from the heart and stores nothing', async () => {
     const { getPathname, services } = await renderApp();
 
-    await press('Add Bulbasaur to favourites, needs Plus');
+    await pressControl('Add Bulbasaur to favourites, needs Plus');
 
     expect(getPathname()).toBe('/plus');
     expect(await queryRows(services.database, 'SELECT * FROM favourites')).toEqual([]);
@@ -86,7 +86,7 @@ describe('without Plus', () => {
     services.billing.updateAccount({ isPlusOwned: true });
     services.billing.outcome = 'success';
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(getButton('Kanto, Red / Blue, 151 of 151 caught, trophy earned')).toBeOnTheScreen();
     await navigateTo('/favourites');
@@ -99,10 +99,10 @@ describe('without Plus', () => {
 describe('tracker', () => {
   it('shows a new catch in the list after going back', async () => {
     await renderWithEdits('/tracker');
-    await press('Kanto, Red / Blue, 0 of 151 caught');
+    await pressControl('Kanto, Red / Blue, 0 of 151 caught');
     await toggleCell('Ivysaur');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getButton('Kanto, Red / Blue, 1 of 151 caught')).toBeOnTheScreen();
     expect(screen.getByText('1 of 1,025')).toBeOnTheScreen();
@@ -152,28 +152,28 @@ describe('tracker', () => {
 
   it('keeps a tapped cell in the Missing view until the filter changes', async () => {
     await renderWithEdits('/tracker/1');
-    await press('Missing', 'radio');
+    await pressControl('Missing', 'radio');
 
     await toggleCell('Ivysaur');
     expect(getCell('Ivysaur')).toBeChecked();
 
-    await press('All', 'radio');
-    await press('Missing', 'radio');
+    await pressControl('All', 'radio');
+    await pressControl('Missing', 'radio');
     expect(screen.queryByText('Ivysaur')).toBeNull();
   });
 
   it('leads from an empty filter back to all entries', async () => {
     await renderWithEdits('/tracker/1');
-    await press('Caught', 'radio');
+    await pressControl('Caught', 'radio');
 
-    await press('Show all');
+    await pressControl('Show all');
 
     expect(getCell('Bulbasaur')).toBeOnTheScreen();
   });
 
   it('hides the filters while the keyboard is open in landscape', async () => {
     await renderWithEdits('/tracker/1', [], { size: LANDSCAPE });
-    await press('Search');
+    await pressControl('Search');
 
     act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 200 } }));
     expect(screen.queryByRole('radio', { name: 'Missing' })).toBeNull();
@@ -193,21 +193,21 @@ describe('tracker', () => {
 
   it('undoes only the catches that mark-all added', async () => {
     await renderWithEdits('/tracker/1', [catchInKanto([2])]);
-    await press('Search');
+    await pressControl('Search');
     await typeQuery('saur');
-    await press(MARK_ALL);
+    await pressControl(MARK_ALL);
     expect(screen.getByText('3/151')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toEqual([getCell('Ivysaur')]);
   });
 
   it('marks nothing when completing the dex is cancelled', async () => {
     await renderWithEdits('/tracker/1');
-    await press(MARK_ALL);
+    await pressControl(MARK_ALL);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('0/151')).toBeOnTheScreen();
   });
@@ -223,16 +223,16 @@ describe('trophies', () => {
 
     expect(screen.getByText('Kanto complete!')).toBeOnTheScreen();
     expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
-    await press('See my trophies');
+    await pressControl('See my trophies');
     expect(getButton('Kanto, Red / Blue, Earned on 5 Apr 2026')).toBeOnTheScreen();
     expect(getButton('Kanto, Yellow, not earned yet, 0 of 151 caught')).toBeOnTheScreen();
   });
 
   it('awards the trophy when mark-all is confirmed', async () => {
     await renderWithEdits('/tracker/1');
-    await press(MARK_ALL);
+    await pressControl(MARK_ALL);
 
-    await press('Mark and earn the trophy');
+    await pressControl('Mark and earn the trophy');
     await advanceTime(MODAL_DELAY_MS);
 
     expect(screen.getByText('Kanto complete!')).toBeOnTheScreen();
@@ -244,21 +244,21 @@ describe('trophies', () => {
     await advanceTime(MODAL_DELAY_MS);
     expect(screen.getByText('Johto complete!')).toBeOnTheScreen();
 
-    await press('Next trophy');
+    await pressControl('Next trophy');
     expect(screen.getByText('Hoenn complete!')).toBeOnTheScreen();
 
-    await press('Close');
+    await pressControl('Close');
     expect(screen.queryByText(/complete!$/)).toBeNull();
   });
 
   it('holds a trophy back while another modal is open', async () => {
     const { store } = await renderWithEdits('/tracker/1');
-    await press(MARK_ALL);
+    await pressControl(MARK_ALL);
     act(() => void store.dispatch(trophiesAwarded([{ dexId: 3, earnedAt: EDIT_TIME }])));
     await advanceTime(MODAL_DELAY_MS);
     expect(screen.queryByText('Johto complete!', { includeHiddenElements: true })).toBeNull();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await advanceTime(MODAL_DELAY_MS);
 
     expect(screen.getByText('Johto complete!')).toBeOnTheScreen();
@@ -267,7 +267,7 @@ describe('trophies', () => {
   it('shows an earned badge again when its tile is pressed', async () => {
     await renderWithEdits('/trophies', [catchInKanto(KANTO_IDS)]);
 
-    await press(/^Kanto, Red \/ Blue, Earned on/);
+    await pressControl(/^Kanto, Red \/ Blue, Earned on/);
 
     expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
   });
@@ -287,10 +287,10 @@ describe('team', () => {
 
   it('fills the chosen slot by search', async () => {
     await renderWithEdits('/team');
-    await press('Add a member to slot 4');
+    await pressControl('Add a member to slot 4');
     await typeQuery('gyara');
 
-    await press('Gyarados');
+    await pressControl('Gyarados');
 
     expect(getButton('Replace Gyarados in slot 4')).toBeOnTheScreen();
   });
@@ -298,7 +298,7 @@ describe('team', () => {
   it('shows the multiplier of each member when a type is pressed', async () => {
     await renderWithEdits('/team', fillTeam([130, 445]));
 
-    await press('Electric: 1 weak, 0 resistant, 1 immune');
+    await pressControl('Electric: 1 weak, 0 resistant, 1 immune');
 
     expect(screen.getByLabelText('Gyarados, 4×')).toBeOnTheScreen();
     expect(screen.getByLabelText('Garchomp, 0×')).toBeOnTheScreen();
@@ -307,17 +307,17 @@ describe('team', () => {
   it('removes one member and keeps the other', async () => {
     await renderWithEdits('/team', fillTeam([25, 25]));
 
-    await press('Remove Pikachu from slot 1');
+    await pressControl('Remove Pikachu from slot 1');
 
     expect(screen.getAllByRole('button', { name: /^Replace/ })).toEqual([getButton('Replace Pikachu in slot 2')]);
   });
 
   it('restores a cleared team on Undo', async () => {
     await renderWithEdits('/team', fillTeam([130, null, 445]));
-    await press('Clear the team');
+    await pressControl('Clear the team');
     expect(screen.getByText('Who is on your team?')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getButton('Replace Gyarados in slot 1')).toBeOnTheScreen();
     expect(getButton('Replace Garchomp in slot 3')).toBeOnTheScreen();
@@ -327,7 +327,7 @@ describe('team', () => {
 describe('favourites', () => {
   it('lists an entry after its heart is pressed', async () => {
     await renderWithEdits('/dex?id=25');
-    await press('Add Pikachu to favourites');
+    await pressControl('Add Pikachu to favourites');
 
     await navigateTo('/favourites');
 
@@ -337,17 +337,17 @@ describe('favourites', () => {
   it('opens the entry on tap', async () => {
     await renderWithEdits('/favourites', [addFavourite(133)]);
 
-    await press('Eevee');
+    await pressControl('Eevee');
 
     expect(screen.getByRole('heading', { name: 'Eevee' })).toBeOnTheScreen();
   });
 
   it('restores a removed favourite on Undo', async () => {
     await renderWithEdits('/favourites', [addFavourite(133)]);
-    await press('Remove Eevee from favourites');
+    await pressControl('Remove Eevee from favourites');
     expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getButton('Eevee')).toBeOnTheScreen();
   });
@@ -359,7 +359,7 @@ it('shows the error screen when the database cannot be read, and its data after 
   jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('unable to open database file'));
   await renderApp({ url: '/favourites', hasPlus: true, services: { database } });
 
-  await press('Try again');
+  await pressControl('Try again');
   await advanceTime();
 
   expect(getButton('Eevee')).toBeOnTheScreen();
