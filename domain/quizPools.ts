@@ -1,5 +1,5 @@
 import { getAllCreatures } from '@/catalog/creatures';
-import { getSpriteAsset } from '@/catalog/sprites';
+import { hasSprite } from '@/catalog/sprites';
 import { RECENT_ID_COUNT } from '@/domain/randomDraw';
 import { REGIONS, type Region } from '@/types/creature';
 
@@ -14,15 +14,10 @@ export function getOriginRegions(region: QuizRegion): readonly Region[] {
   return REGION_GROUPS[region] ?? REGIONS.filter((originRegion) => originRegion === region);
 }
 
-/** A silhouette is a tinted sprite, and a build can lack some sprites. */
-export function hasSilhouette(creatureId: number): boolean {
-  return getSpriteAsset(creatureId) !== undefined;
-}
-
 export function getPoolIds(region: QuizRegion): number[] {
   const originRegions = getOriginRegions(region);
   return getAllCreatures()
-    .filter(({ id, originRegion }) => originRegions.includes(originRegion) && hasSilhouette(id))
+    .filter(({ id, originRegion }) => originRegions.includes(originRegion) && hasSprite(id))
     .map(({ id }) => id);
 }
 

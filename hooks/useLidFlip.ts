@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -56,7 +56,7 @@ export function useLidFlip(): LidFlip {
   );
 
   function prepareToOpen(): void {
-    setIsInteriorMounted(true);
+    startTransition(() => setIsInteriorMounted(true));
   }
 
   function openLid(): void {

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { Deferred } from '@/components/ui/Deferred';
+
 interface TabPageProps {
   index: number;
   /** The pager's scroll position, in pages. */
@@ -15,7 +17,7 @@ export function TabPage({ index, position, width, isSelected, children }: TabPag
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (index - position.get()) * width }] }));
   return (
     <Animated.View role="tabpanel" aria-hidden={!isSelected} style={[StyleSheet.absoluteFill, offsetStyle]}>
-      {children}
+      <Deferred>{children}</Deferred>
     </Animated.View>
   );
 }

@@ -39,11 +39,15 @@ export function Description({
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
+  const spokenLineTop = useRef(0);
   const spokenIndex = useSpokenWordIndex(text, language);
 
   const scrollToWord = useCallback(
-    (wordTop: number) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, wordTop - SCROLL_MARGIN), animated: !isMotionReduced }),
+    (wordTop: number) => {
+      if (wordTop === spokenLineTop.current) return;
+      spokenLineTop.current = wordTop;
+      scrollRef.current?.scrollTo({ y: Math.max(0, wordTop - SCROLL_MARGIN), animated: !isMotionReduced });
+    },
     [isMotionReduced],
   );
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,7 +23,8 @@ function openDataScreen(): void {
 export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const creature = useCurrentCreature();
+  // The words are the most expensive part of an entry, so they render after the sprite and can be interrupted.
+  const creature = useDeferredValue(useCurrentCreature());
   const originText = getOriginText(creature, language);
   return (
     <>

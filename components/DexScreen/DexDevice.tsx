@@ -10,6 +10,7 @@ import { Keypad } from '@/components/DexScreen/Keypad';
 import { NameSearch } from '@/components/DexScreen/NameSearch';
 import { Readout } from '@/components/DexScreen/Readout';
 import { Bezel } from '@/components/ui/Bezel';
+import { Deferred } from '@/components/ui/Deferred';
 import { Display } from '@/components/ui/Display';
 import { Key } from '@/components/ui/Key';
 import { LensHeader } from '@/components/ui/LensHeader';
@@ -53,7 +54,13 @@ export function DexDevice({ isPowered, hasBackKey = false }: DexDeviceProps): Re
       }
       second={
         <>
-          <Display style={displayStyle}>{isPowered && <DescriptionDisplay isLarge={isTallHalf} />}</Display>
+          <Display style={displayStyle}>
+            {isPowered && (
+              <Deferred>
+                <DescriptionDisplay isLarge={isTallHalf} />
+              </Deferred>
+            )}
+          </Display>
           <View style={styles.searchRow}>
             <NameSearch />
             <Readout />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ const HINGE_THICKNESS = 28;
 const WORDMARK = 'CHATTERDEX';
 
 /** The outside of the closed device. */
-export function LidFace(): ReactElement {
+export const LidFace = memo(function LidFace(): ReactElement {
   const { t } = useTranslation();
   const palette = useCasePalette();
   const size = useDeviceLayout();
@@ -74,7 +74,7 @@ export function LidFace(): ReactElement {
       </View>
     </CaseSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   positioned: { position: 'absolute' },

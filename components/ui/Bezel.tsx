@@ -2,6 +2,7 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useCasePalette } from '@/hooks/useSettings';
 import { bezelColors, colors } from '@/theme/colors';
@@ -52,7 +53,9 @@ export function Bezel({ children, style }: BezelProps): ReactElement {
           <Path d={grille} stroke={bezelColors.grille} strokeWidth={chinHeight / 14} strokeLinecap="round" />
         </Svg>
       )}
-      <View style={styles.glass}>{children}</View>
+      <View style={styles.glass}>
+        <Deferred>{children}</Deferred>
+      </View>
     </View>
   );
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/Card';
 import { CreatureRow } from '@/components/ui/CreatureRow';
@@ -17,6 +16,10 @@ interface SearchResultsProps {
   results: Creature[] | null;
   onSelect: (creatureId: number) => void;
 }
+
+/** About as many rows as fit above a phone's keyboard. */
+const INITIAL_ROW_COUNT = 6;
+const ROWS_PER_BATCH = 3;
 
 export const SearchResults = memo(function SearchResults({ results, onSelect }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
@@ -34,15 +37,23 @@ export const SearchResults = memo(function SearchResults({ results, onSelect }: 
       </SheetScrollView>
     );
   }
+  const columnCount = isSideBySide ? 2 : 1;
+  const rowStyle = [cardStyles.card, styles.row];
   return (
-    <FlashList
+    // FlashList lays out a whole screen of rows synchronously; FlatList spreads them between keystrokes.
+    <FlatList
+      key={columnCount}
       data={results}
-      numColumns={isSideBySide ? 2 : 1}
+      numColumns={columnCount}
       renderItem={({ item }) => (
-        <CreatureRow creature={item} onPress={onSelect} style={[cardStyles.card, styles.row]} />
+        <View style={{ width: `${100 / columnCount}%` }}>
+          <CreatureRow creature={item} onPress={onSelect} style={rowStyle} />
+        </View>
       )}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
     />
   );

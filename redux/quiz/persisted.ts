@@ -1,14 +1,15 @@
 import * as v from 'valibot';
 
+import { hasSprite } from '@/catalog/sprites';
 import { CHOICE_COUNT } from '@/domain/quiz';
-import { hasSilhouette, isPlayableRegion, QUIZ_REGIONS } from '@/domain/quizPools';
+import { isPlayableRegion, QUIZ_REGIONS } from '@/domain/quizPools';
 import { countSchema, creatureIdSchema, recentIdsSchema } from '@/redux/persistence/gameSchemas';
 import { definePersistedValue } from '@/redux/persistence/persistedValue';
 import { quizRestored, selectQuiz } from '@/redux/quiz/slice';
 
 const questionSchema = v.pipe(
   v.object({
-    creatureId: v.pipe(creatureIdSchema, v.check(hasSilhouette)),
+    creatureId: v.pipe(creatureIdSchema, v.check(hasSprite)),
     choiceIds: v.pipe(v.array(creatureIdSchema), v.length(CHOICE_COUNT)),
     selectedId: v.nullable(creatureIdSchema),
   }),

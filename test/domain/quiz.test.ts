@@ -30,7 +30,7 @@ function hasFourDistinctNames({ choiceIds }) {
 }
 
 function limitSprites(lastId) {
-  jest.spyOn(sprites, 'getSpriteAsset').mockImplementation((id) => (id <= lastId ? id : undefined));
+  jest.spyOn(sprites, 'hasSprite').mockImplementation((id) => id <= lastId);
 }
 
 afterEach(() => jest.restoreAllMocks());
