@@ -49,6 +49,13 @@ class BackgroundSampler:
             for image in empty_images
             if image.label.subset in {"room", "hand", "debian"} and not image.is_cutout
         ]
+        self.cards = [image.pixels for image in images if image.label.domain == "card"]
+
+    def sample_scenery(self, random: Random, size: int) -> Array:
+        """Return painted scenery: the edges of a card illustration, without its central subject."""
+        card = choose_item(random, self.cards)
+        scenery = np.hstack([card[55:175, 25:75], card[55:175, 200:250]])
+        return crop_square(random, scenery, size, minimum_coverage=0.6)
 
     def sample_surroundings(self, random: Random, size: int) -> Array:
         """Return a photograph, usually out of focus."""
@@ -61,13 +68,15 @@ class BackgroundSampler:
     def sample_backdrop(self, random: Random, size: int) -> Array:
         """Return what lies behind a creature in a print or on a screen."""
         choice = random.random()
-        if choice < 0.33:
+        if choice < 0.3:
             return create_paper(random, size)
-        if choice < 0.42:
+        if choice < 0.38:
             return create_solid_image((size, size), sample_colour(random, 0, 25))
-        if choice < 0.65:
+        if choice < 0.52:
             return create_gradient(random, size)
+        if choice < 0.76:
+            return self.sample_scenery(random, size)
         photograph = self.sample_surroundings(random, size)
-        if choice < 0.82:
+        if choice < 0.9:
             return photograph
         return cv2.addWeighted(photograph, 0.8, create_gradient(random, size), 0.8, -75)

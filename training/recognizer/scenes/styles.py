@@ -35,11 +35,15 @@ def deform_artwork(random: Random, artwork: Array, strength: float) -> Array:
     return cv2.remap(artwork, source_columns * width, source_rows * height, cv2.INTER_LINEAR)
 
 
-def shift_colours(random: Random, image: Array, strength: float = 1) -> Array:
+def shift_colours(
+    random: Random, image: Array, strength: float = 1, saturation_gain: float = 1
+) -> Array:
     """Vary the hue, saturation and gamma of the RGB `image`."""
     levels = np.arange(256)
     hue = (levels + round(random.normal(0, 4.5 * strength))) % 256
-    saturation = np.clip(levels * np.exp(random.normal(0.03, 0.24 * strength)), 0, 255)
+    saturation = np.clip(
+        levels * saturation_gain * np.exp(random.normal(0.03, 0.24 * strength)), 0, 255
+    )
     value = 255 * (levels / 255) ** np.exp(random.normal(0, 0.25 * strength))
     table = np.stack([hue, saturation, value], 1).astype(np.uint8)[None]
     shifted = cv2.LUT(cv2.cvtColor(image, cv2.COLOR_RGB2HSV_FULL), table)
@@ -62,7 +66,9 @@ def render_toy(random: Random, artwork: Array) -> Array:
     image, opacity = split_alpha(artwork)
     if random.random() < 0.6:
         image = cv2.morphologyEx(image, cv2.MORPH_CLOSE, np.ones((2, 2), np.uint8))
-    image = shift_colours(random, cv2.medianBlur(image, int(random.choice([3, 3, 5]))), 1.2)
+    image = cv2.medianBlur(image, int(random.choice([3, 3, 5])))
+    # Dyed fabric and painted plastic are more saturated than the official artwork.
+    image = shift_colours(random, image, 1.2, saturation_gain=1.2)
     distance = cv2.distanceTransform((opacity > 0.5).astype(np.uint8), cv2.DIST_L2, 3)
     relief: Array = np.sqrt(distance) + 0.2 * sample_noise(random, image.shape, 12)
     relief = cv2.GaussianBlur(relief, (0, 0), 1.5)
