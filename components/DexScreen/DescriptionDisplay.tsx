@@ -11,9 +11,10 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { useCurrentCreature, useLanguage } from '@/hooks/useSettings';
 import { displayColors } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 
-const FOOTER_HIT_SLOP = { top: 10, bottom: 6 };
+/** The footer's touch target extends over the end of the text, which has the same action. */
+const FOOTER_OVERLAP = 16;
 
 function openDataScreen(): void {
   router.navigate('/data');
@@ -37,7 +38,6 @@ export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElem
       />
       <HapticPressable
         accessibilityLabel={`${originText}. ${t('dex.data')}`}
-        hitSlop={FOOTER_HIT_SLOP}
         onPress={openDataScreen}
         style={styles.footer}
       >
@@ -55,12 +55,14 @@ export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElem
 
 const styles = StyleSheet.create({
   footer: {
-    minHeight: 28,
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -FOOTER_OVERLAP,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
-    paddingVertical: 2,
+    paddingTop: FOOTER_OVERLAP + 2,
+    paddingBottom: 2,
   },
   origin: { flex: 1, marginRight: spacing.sm, lineHeight: 13, letterSpacing: -0.5 },
 });

@@ -6,6 +6,28 @@ async function searchFor(page, query) {
   await page.getByRole('textbox').fill(query);
 }
 
+async function reloadWithUnreadableStorage(page) {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === 'quiz.v1') throw new Error(`Storage key ${key} is unreadable.`);
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await getButton(page, 'Try again').waitFor();
+}
+
+async function crashOnNextEntry(page) {
+  await page.evaluate(() => {
+    globalThis.devServices.screenReader.isEnabled = () => {
+      throw new Error('screenReader.isEnabled failed.');
+    };
+  });
+  await getButton(page, 'Next entry').click();
+  await getButton(page, 'Try again').waitFor();
+}
+
 defineScreenshot('lid', { url: '/' });
 defineScreenshot('lid-cutout', {
   url: '/',
@@ -46,3 +68,6 @@ defineScreenshot('browse-no-match', {
   devices: ['small', 'landscape'],
   prepare: (page) => page.getByRole('textbox').fill('qqqqqqq'),
 });
+defineScreenshot('dex-without-sprite', { url: '/dex?id=1000', devices: ['small', 'phone'] });
+defineScreenshot('storage-error', { url: '/dex', prepare: reloadWithUnreadableStorage });
+defineScreenshot('crash', { url: '/dex', devices: ['small', 'landscape'], prepare: crashOnNextEntry });

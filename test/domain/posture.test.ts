@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNextPostureState, INITIAL_POSTURE_STATE, type PostureState } from '@/domain/posture';
 import type { FoldReading, Posture } from '@/types/fold';
