@@ -7,3 +7,5 @@ dependencies:
   - numpy=2.5
   - pillow=12.3
   - librsvg=2.62
+  - mypy=1.20
+  - ruff=0.16
