@@ -59,7 +59,7 @@ export const moveColumnStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   level: { minWidth: 32, alignItems: 'center', marginRight: spacing.xs },
   move: { flex: 1, gap: 3 },
-  number: { minWidth: 36, marginLeft: spacing.xs, alignItems: 'flex-end' },
+  number: { minWidth: 42, marginLeft: spacing.xs, alignItems: 'flex-end' },
 });
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +28,7 @@ interface DexDeviceProps {
 const TALL_HALF_HEIGHT = 600;
 const TALL_WINDOW_HEIGHT = 760;
 
-export function DexDevice({ isPowered, hasBackKey = false }: DexDeviceProps): ReactElement {
+export const DexDevice = memo(function DexDevice({ isPowered, hasBackKey = false }: DexDeviceProps): ReactElement {
   const { t } = useTranslation();
   const { height, regions } = useDeviceLayout();
   const isTallHalf = regions !== null && regions.second.height >= TALL_HALF_HEIGHT;
@@ -73,7 +73,7 @@ export function DexDevice({ isPowered, hasBackKey = false }: DexDeviceProps): Re
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   flexibleDisplay: { flex: 1 },

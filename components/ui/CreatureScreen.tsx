@@ -45,7 +45,13 @@ export function CreatureScreen({
       <ScreenGlow color={getCreatureColor(creature)} />
       <View style={[styles.heading, isWide && styles.wideHeading]}>
         <AppText variant="smallNumber">{t('dex.number', { number: formatEntryNumber(creature.id) })}</AppText>
-        <AppText variant={isWide ? 'title' : 'headline'} role="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant={isWide ? 'title' : 'headline'}
+          role="heading"
+          numberOfLines={1}
+          maxFontScale={1}
+          adjustsFontSizeToFit
+        >
           {creature.names[language]}
         </AppText>
         <AppText variant="caption" color={colors.textMuted} numberOfLines={isWide ? 2 : 1}>

@@ -27,6 +27,7 @@ export function ScreenHeader({ title, actions, onBack = navigateBack }: ScreenHe
         color={palette.text}
         role="heading"
         numberOfLines={1}
+        maxFontScale={1.1}
         adjustsFontSizeToFit
         minimumFontScale={0.7}
         style={styles.title}
