@@ -2,9 +2,22 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CaseSurface } from '@/components/ui/CaseSurface';
+import { Deferred } from '@/components/ui/Deferred';
 import { useFoldPosture } from '@/hooks/useFoldPosture';
 import { useEntitlementUpdates } from '@/hooks/usePlus';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+
+/** List screens defer only their sheet, and the Dex must replace the lid's interior without an empty frame. */
+const DEFERRED_ROUTE_NAMES = ['data', 'scan', 'quiz', 'clues'];
+
+function renderScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return DEFERRED_ROUTE_NAMES.includes(route.name) ? (
+    <Deferred fallback={<CaseSurface />}>{children}</Deferred>
+  ) : (
+    children
+  );
+}
 
 /** The screens, and the app-wide subscriptions that need stored data to be loaded. */
 export function AppNavigator(): ReactElement {
@@ -14,7 +27,10 @@ export function AppNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
   return (
     // A full-screen back gesture would conflict with swiping between entries and tabs.
-    <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
+    <Stack
+      screenLayout={renderScreen}
+      screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name="index" options={{ animation: 'none' }} />
       {/* The lid's own flip reveals the Dex, so it slides in only when a list opens it. */}
       <Stack.Screen
