@@ -72,9 +72,12 @@ def train_model(
     minutes: float,
     learning_rate: float,
 ) -> None:
-    """Minimise `compute_loss(progress)` in this process, resuming from `checkpoint_path`."""
+    """Minimise `compute_loss(progress)` in this process, resuming from `checkpoint_path`.
+
+    A finished checkpoint is trained further, from the start of the learning rate decay.
+    """
     progress = load_checkpoint(checkpoint_path, model) if checkpoint_path.exists() else 0
-    schedule = Schedule(minutes * 60, progress)
+    schedule = Schedule(minutes * 60, progress if progress < 1 else DECAY_START)
     optimiser = torch.optim.AdamW(model.parameters(), learning_rate, weight_decay=0.05, fused=True)
     losses = []
     step = 0
