@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { AVERAGED_FRAME_COUNT, averageGuesses } from '@/domain/recognition';
 import { getNextScanState, INITIAL_SCAN_STATE, type ScanState } from '@/domain/scanDecision';
 import { useServices } from '@/hooks/useServices';
 import type { StillCamera } from '@/services/frameSource';
 import { startScanLoop, type ScanFailure } from '@/services/scanLoop';
+import type { Guess } from '@/types/scan';
 
 interface ScanLoopOptions {
   isEnabled: boolean;
@@ -29,6 +31,7 @@ export function useScanLoop({ isEnabled, getCamera, onMatch, onFailure }: ScanLo
     let isCancelled = false;
     let stopLoop: (() => void) | undefined;
     let state = INITIAL_SCAN_STATE;
+    let recentGuesses: Guess[][] = [];
 
     function startLoop(): void {
       stopLoop = startScanLoop({
@@ -36,7 +39,8 @@ export function useScanLoop({ isEnabled, getCamera, onMatch, onFailure }: ScanLo
         recognize: (frame) => recognizer.recognize(frame),
         onFailure: (failure) => handleFailure(failure),
         onGuesses(guesses) {
-          state = getNextScanState(state, guesses, Date.now());
+          recentGuesses = [...recentGuesses, guesses].slice(-AVERAGED_FRAME_COUNT);
+          state = getNextScanState(state, averageGuesses(recentGuesses), Date.now());
           setScanState(state);
           if (state.status !== 'matched' || !state.hold) return;
           stopLoop?.();

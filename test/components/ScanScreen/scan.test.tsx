@@ -131,12 +131,21 @@ describe('guesses', () => {
 
     fireEvent(row, 'pressIn');
     recognizer.guesses = createGuesses(0.64, [25, 172, 26]);
-    await advanceTime(200);
+    await advanceTime(600);
     fireEvent.press(row);
     await advanceTime();
 
     expect(getPathname()).toBe('/dex');
     expect(screen.getByTestId('sprite-26')).toBeOnTheScreen();
+  });
+
+  it('shows the mean confidence of the last three frames', async () => {
+    const { recognizer } = await startScan(0.7);
+
+    recognizer.guesses = createGuesses(0.55);
+    await advanceTime(400);
+
+    expect(screen.getByRole('button', { name: 'Pikachu, 60% match' })).toBeOnTheScreen();
   });
 
   it('asks for more light after a second under 0.50', async () => {
