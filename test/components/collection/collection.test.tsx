@@ -1,11 +1,24 @@
-import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 
-import { findDex } from '@/catalog/dexes';
 import { AppText } from '@/components/ui/AppText';
 import { writeEdit } from '@/db/collection';
 import { trophiesAwarded } from '@/redux/collection/slice';
+import {
+  addFavourite,
+  catchInKanto,
+  EDIT_TIME,
+  fillTeam,
+  getButton,
+  getCell,
+  KANTO_IDS,
+  MARK_ALL,
+  MODAL_DELAY_MS,
+  navigateTo,
+  renderWithEdits,
+  toggleCell,
+  typeQuery,
+} from '@/test/support/collectionScreens';
 import { advanceTime, LANDSCAPE, pressControl, renderApp } from '@/test/support/renderApp';
 import { createTestDatabase, queryRows, rejectWrites } from '@/test/support/testDatabase';
 
@@ -13,40 +26,6 @@ import { createTestDatabase, queryRows, rejectWrites } from '@/test/support/test
 jest.mock('@/components/ui/AppText', () => ({
   AppText: jest.fn(jest.requireActual('@/components/ui/AppText').AppText),
 }));
-
-const EDIT_TIME = '2026-03-14T12:00:00.000Z';
-const MODAL_DELAY_MS = 500;
-const MARK_ALL = 'Mark all shown as caught';
-const KANTO_IDS = findDex(1).entries.map(({ creatureId }) => creatureId);
-
-const catchInKanto = (creatureIds) => ({ kind: 'catches', dexId: 1, creatureIds, isCaught: true });
-const addFavourite = (creatureId) => ({ kind: 'favourite', creatureId, isFavourite: true });
-const fillTeam = (creatureIds) =>
-  creatureIds.map((creatureId, index) => ({ kind: 'teamSlot', slot: index + 1, creatureId }));
-
-async function renderWithEdits(url, edits = [], options = {}) {
-  const database = await createTestDatabase();
-  for (const edit of edits) await database.runTransaction((connection) => writeEdit(connection, edit, EDIT_TIME));
-  return { database, ...(await renderApp({ url, hasPlus: true, services: { database }, ...options })) };
-}
-
-async function navigateTo(url) {
-  act(() => router.navigate(url));
-  await advanceTime();
-}
-
-async function typeQuery(query) {
-  fireEvent.changeText(screen.getByLabelText('Name or number'), query);
-  await advanceTime();
-}
-
-const getCell = (name) => screen.getByRole('checkbox', { name: new RegExp(`, ${name}$`) });
-const getButton = (name) => screen.getByRole('button', { name });
-
-async function toggleCell(name) {
-  fireEvent.press(getCell(name));
-  await advanceTime();
-}
 
 describe('without Plus', () => {
   it.each([
@@ -270,86 +249,6 @@ describe('trophies', () => {
     await pressControl(/^Kanto, Red \/ Blue, Earned on/);
 
     expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
-  });
-});
-
-describe('team', () => {
-  it('flags Fire, Ice, Flying, Poison and Bug for three pure Grass members', async () => {
-    await renderWithEdits('/team', fillTeam([114, 152, 252]));
-
-    const flaggedRows = screen.getAllByRole('button', { name: /shared weakness$/ });
-
-    const expectedTypes = ['Bug', 'Fire', 'Flying', 'Ice', 'Poison'];
-    expect(flaggedRows.map(({ props }) => props.accessibilityLabel.split(':')[0]).sort()).toEqual(expectedTypes);
-    const card = within(screen.getByTestId('shared-weaknesses'));
-    expectedTypes.forEach((type) => expect(card.getByText(type)).toBeOnTheScreen());
-  });
-
-  it('fills the chosen slot by search', async () => {
-    await renderWithEdits('/team');
-    await pressControl('Add a member to slot 4');
-    await typeQuery('gyara');
-
-    await pressControl('Gyarados');
-
-    expect(getButton('Replace Gyarados in slot 4')).toBeOnTheScreen();
-  });
-
-  it('shows the multiplier of each member when a type is pressed', async () => {
-    await renderWithEdits('/team', fillTeam([130, 445]));
-
-    await pressControl('Electric: 1 weak, 0 resistant, 1 immune');
-
-    expect(screen.getByLabelText('Gyarados, 4×')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Garchomp, 0×')).toBeOnTheScreen();
-  });
-
-  it('removes one member and keeps the other', async () => {
-    await renderWithEdits('/team', fillTeam([25, 25]));
-
-    await pressControl('Remove Pikachu from slot 1');
-
-    expect(screen.getAllByRole('button', { name: /^Replace/ })).toEqual([getButton('Replace Pikachu in slot 2')]);
-  });
-
-  it('restores a cleared team on Undo', async () => {
-    await renderWithEdits('/team', fillTeam([130, null, 445]));
-    await pressControl('Clear the team');
-    expect(screen.getByText('Who is on your team?')).toBeOnTheScreen();
-
-    await pressControl('Undo');
-
-    expect(getButton('Replace Gyarados in slot 1')).toBeOnTheScreen();
-    expect(getButton('Replace Garchomp in slot 3')).toBeOnTheScreen();
-  });
-});
-
-describe('favourites', () => {
-  it('lists an entry after its heart is pressed', async () => {
-    await renderWithEdits('/dex?id=25');
-    await pressControl('Add Pikachu to favourites');
-
-    await navigateTo('/favourites');
-
-    expect(getButton('Pikachu')).toBeOnTheScreen();
-  });
-
-  it('opens the entry on tap', async () => {
-    await renderWithEdits('/favourites', [addFavourite(133)]);
-
-    await pressControl('Eevee');
-
-    expect(screen.getByRole('heading', { name: 'Eevee' })).toBeOnTheScreen();
-  });
-
-  it('restores a removed favourite on Undo', async () => {
-    await renderWithEdits('/favourites', [addFavourite(133)]);
-    await pressControl('Remove Eevee from favourites');
-    expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
-
-    await pressControl('Undo');
-
-    expect(getButton('Eevee')).toBeOnTheScreen();
   });
 });
 
