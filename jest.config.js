@@ -16,6 +16,13 @@ function createProject(platform, testMatch) {
     displayName: platform,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch,
+    // jest-expo's own transform, with the React Compiler on as it is in the app.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/.cache/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [

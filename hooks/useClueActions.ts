@@ -45,7 +45,7 @@ export function useClueActions(): ClueActions {
     return round === previousRound ? null : round;
   }
 
-  function getCluesScript({ creatureId, clueCount }: ClueRound, startIndex = clueCount - 1): SpeechScript {
+  function getCluesScript({ creatureId, clueCount }: ClueRound, startIndex: number): SpeechScript {
     return (spokenLanguage) =>
       CLUE_KINDS.slice(startIndex, clueCount).flatMap((kind) =>
         getClueUtterances(creatureId, kind, units, spokenLanguage),
@@ -62,7 +62,7 @@ export function useClueActions(): ClueActions {
     const script: SpeechScript = (spokenLanguage) => {
       const rejection = getFixedT(spokenLanguage)('games.wrongGuess', { name: getSpokenName(guessId, spokenLanguage) });
       // A second utterance would be taken for the entry text and move its word highlight.
-      return [[rejection, ...getCluesScript(round)(spokenLanguage)].join(' ')];
+      return [[rejection, ...getCluesScript(round, round.clueCount - 1)(spokenLanguage)].join(' ')];
     };
     playHaptic('error');
     AccessibilityInfo.announceForAccessibility(script(language).join(' '));
@@ -73,7 +73,7 @@ export function useClueActions(): ClueActions {
     repeatClues,
     speakNextClue() {
       const round = updateRound(clueRevealed());
-      if (round) speak(getCluesScript(round));
+      if (round) speak(getCluesScript(round, round.clueCount - 1));
       else repeatClues();
     },
     submitGuess(guessId) {

@@ -53,11 +53,11 @@ export function useSpeech(): SpeechControls {
   );
 
   return useMemo(() => {
-    function playScript(script: SpeechScript, isExplicit: boolean, voice = selectActiveVoice(store.getState())): void {
+    function playScript(script: SpeechScript, isExplicit: boolean, voice?: Voice): void {
       stopOwnNarration.current = narrator.play({
         script,
         language: selectLanguage(store.getState()),
-        voice,
+        voice: voice ?? selectActiveVoice(store.getState()),
         isExplicit,
       });
     }

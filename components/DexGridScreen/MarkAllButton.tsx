@@ -31,6 +31,11 @@ export function MarkAllButton({ dex, entries }: MarkAllButtonProps): ReactElemen
   const store = useAppStore();
   const [unconfirmedIds, setUnconfirmedIds] = useState<number[] | null>(null);
 
+  function handleConfirm(creatureIds: number[]): void {
+    setUnconfirmedIds(null);
+    void store.dispatch(markAllCaught(dex.id, creatureIds));
+  }
+
   function handlePress(): void {
     // The keyboard would cover the Undo toast.
     Keyboard.dismiss();
@@ -40,11 +45,6 @@ export function MarkAllButton({ dex, entries }: MarkAllButtonProps): ReactElemen
     if (missingIds.length === 0) showToast('info', t('collection.grid.nothingToMark'));
     else if (completesDex && !selectTrophy(state, dex.id)) setUnconfirmedIds(missingIds);
     else handleConfirm(missingIds);
-  }
-
-  function handleConfirm(creatureIds: number[]): void {
-    setUnconfirmedIds(null);
-    void store.dispatch(markAllCaught(dex.id, creatureIds));
   }
 
   return (

@@ -15,19 +15,19 @@ const INNER_RADIUS = 3;
 export function ArrowKey({ step }: { step: 1 | -1 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const repeatTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
   const isNext = step === 1;
 
   function handlePress(): void {
     dispatch(openAdjacentEntry(step));
   }
 
-  function repeatPress(): void {
+  function startRepeating(): void {
     handlePress();
-    repeatTimer.current = setTimeout(repeatPress, REPEAT_INTERVAL_MS);
+    repeatTimer.current = setInterval(handlePress, REPEAT_INTERVAL_MS);
   }
 
-  useEffect(() => () => clearTimeout(repeatTimer.current), []);
+  useEffect(() => () => clearInterval(repeatTimer.current), []);
 
   return (
     <Key
@@ -37,8 +37,8 @@ export function ArrowKey({ step }: { step: 1 | -1 }): ReactElement {
       accessibilityLabel={t(isNext ? 'dex.next' : 'dex.previous')}
       onPress={handlePress}
       delayLongPress={REPEAT_DELAY_MS}
-      onLongPress={repeatPress}
-      onPressOut={() => clearTimeout(repeatTimer.current)}
+      onLongPress={startRepeating}
+      onPressOut={() => clearInterval(repeatTimer.current)}
       cornerStyle={isNext ? styles.rightCorners : styles.leftCorners}
       style={styles.key}
     />

@@ -24,8 +24,9 @@ export const Sprite = memo(function Sprite({
   creatureId,
   size,
   tintColor,
-  testID = `sprite-${creatureId}`,
+  testID: customTestID,
 }: SpriteProps): ReactElement {
+  const testID = customTestID ?? `sprite-${creatureId}`;
   const asset = getSpriteAsset(creatureId);
   if (asset === undefined) {
     const { color, icon } = typeStyles[getCreature(creatureId).types[0]];
