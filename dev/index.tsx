@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/dev/preview.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -18,7 +18,7 @@ configureFakeCamera(25);
 /** A phone reads these from its own bundle or from memory; a browser reports them as requests. */
 function isBundledFile(request, baseURL) {
   const { origin, pathname, protocol } = new URL(request.url());
-  const isStaticPath = pathname === '/' || /\.(js|bundle|wasm|png|ttf|tflite|ico)$/.test(pathname);
+  const isStaticPath = pathname === '/' || /\.(js|css|bundle|wasm|png|ttf|tflite|ico)$/.test(pathname);
   return (
     protocol === 'data:' || protocol === 'blob:' || (origin === baseURL && request.method() === 'GET' && isStaticPath)
   );

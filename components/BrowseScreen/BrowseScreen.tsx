@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { filterCreatures, NO_FILTERS, type BrowseFilters } from '@/catalog/browse';
@@ -11,8 +11,7 @@ import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 export function BrowseScreen(): ReactElement {
   const { t } = useTranslation();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const listedFilters = useDeferredValue(filters);
-  const creatures = useMemo(() => filterCreatures(listedFilters), [listedFilters]);
+  const creatures = useMemo(() => filterCreatures(filters), [filters]);
 
   function handleFiltersChange(changes: Partial<BrowseFilters>): void {
     setFilters({ ...filters, ...changes });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GameHeader } from '@/components/DataScreen/GameHeader';
 import { LocationRow } from '@/components/DataScreen/LocationRow';
 import { TabCaption } from '@/components/DataScreen/TabCaption';
+import { IncrementalList } from '@/components/ui/IncrementalList';
 import type { GameContent, LocationContent } from '@/domain/dataTabs';
 import { useSheetContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
@@ -56,7 +56,7 @@ export function LocationList({ games }: { games: readonly GameContent[] }): Reac
   }
 
   return (
-    <FlashList
+    <IncrementalList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}

@@ -7,15 +7,18 @@ import { MemberMultipliers } from '@/components/TeamScreen/MemberMultipliers';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { TeamMatchup } from '@/domain/teamAnalysis';
+import { useIncrementalData } from '@/hooks/useIncrementalData';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { Creature, CreatureType } from '@/types/creature';
 
 const COUNT_COLUMNS = ['weak', 'resistant', 'immune'] as const;
+const ROWS_PER_FRAME = 6;
 
 export function MatchupTable({ matchups, members }: { matchups: TeamMatchup[]; members: Creature[] }): ReactElement {
   const { t } = useTranslation();
   const [expandedType, setExpandedType] = useState<CreatureType | null>(null);
+  const mountedMatchups = useIncrementalData(matchups, { batchSize: ROWS_PER_FRAME });
   return (
     <Card>
       <View aria-hidden style={styles.header}>
@@ -36,7 +39,7 @@ export function MatchupTable({ matchups, members }: { matchups: TeamMatchup[]; m
           </AppText>
         ))}
       </View>
-      {matchups.map((matchup) => {
+      {mountedMatchups.map((matchup) => {
         const { attackingType } = matchup;
         const isExpanded = attackingType === expandedType;
         return (

@@ -33,7 +33,10 @@ export function TrophiesScreen(): ReactElement {
   const trophiesByDexId = new Map(trophies.map((trophy) => [trophy.dexId, trophy]));
   // Earned badges come first, so that a new one is in view.
   const tiles = getAllDexes()
-    .map((dex) => ({ dex, trophy: trophiesByDexId.get(dex.id) }))
+    .map((dex) => {
+      const trophy = trophiesByDexId.get(dex.id);
+      return { dex, trophy, earnedDate: trophy && formatLocalizedDate(trophy.earnedAt, language) };
+    })
     .sort((first, second) => (second.trophy?.earnedAt ?? '').localeCompare(first.trophy?.earnedAt ?? ''));
 
   function handleOpenDex(dexId: number): void {
@@ -66,10 +69,10 @@ export function TrophiesScreen(): ReactElement {
           data={tiles}
           numColumns={columnCount}
           ListHeaderComponent={summary}
-          renderItem={({ item: { dex, trophy } }) => (
+          renderItem={({ item: { dex, trophy, earnedDate } }) => (
             <TrophyTile
               dex={dex}
-              trophy={trophy}
+              earnedDate={earnedDate}
               onPress={() => (trophy ? setOpenTrophy(trophy) : openDexGrid(dex.id))}
               style={styles.cell}
             />

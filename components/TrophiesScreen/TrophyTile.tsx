@@ -9,35 +9,33 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { PixelArtImage } from '@/components/ui/PixelArtImage';
 import { useDexProgress } from '@/hooks/useDexProgress';
 import { useLanguage } from '@/hooks/useSettings';
-import { formatLocalizedDate } from '@/i18n/dates';
 import { colors, trophyColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import type { Trophy } from '@/types/collection';
 import type { RegionalDex } from '@/types/creature';
 
 interface TrophyTileProps {
   dex: RegionalDex;
-  trophy: Trophy | undefined;
+  /** The formatted date of the trophy, if it is earned. */
+  earnedDate: string | undefined;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
 
-export function TrophyTile({ dex, trophy, onPress, style }: TrophyTileProps): ReactElement {
+export function TrophyTile({ dex, earnedDate, onPress, style }: TrophyTileProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const progress = useDexProgress(dex);
-  const date = trophy && formatLocalizedDate(trophy.earnedAt, language);
-  const status = date
-    ? t('collection.trophies.earnedOn', { date })
+  const status = earnedDate
+    ? t('collection.trophies.earnedOn', { date: earnedDate })
     : `${t('collection.trophies.notEarned')}, ${progress.accessibilityLabel}`;
 
   return (
     <HapticPressable
       accessibilityLabel={`${dex.name[language]}, ${dex.gameName[language]}, ${status}`}
       onPress={onPress}
-      style={[cardStyles.card, styles.tile, trophy && styles.earnedTile, style]}
+      style={[cardStyles.card, styles.tile, earnedDate !== undefined && styles.earnedTile, style]}
     >
-      <PixelArtImage art={getBadgeArt(dex.id)} size={96} isSilhouette={!trophy} />
+      <PixelArtImage art={getBadgeArt(dex.id)} size={96} isSilhouette={earnedDate === undefined} />
       <AppText variant="heading" align="center">
         {dex.name[language]}
       </AppText>
@@ -45,11 +43,11 @@ export function TrophyTile({ dex, trophy, onPress, style }: TrophyTileProps): Re
         {dex.gameName[language]}
       </AppText>
       <AppText
-        variant={date ? 'smallLabel' : 'smallNumber'}
-        color={date ? colors.success : colors.textSecondary}
+        variant={earnedDate ? 'smallLabel' : 'smallNumber'}
+        color={earnedDate ? colors.success : colors.textSecondary}
         align="center"
       >
-        {date ?? progress.text}
+        {earnedDate ?? progress.text}
       </AppText>
     </HapticPressable>
   );

@@ -10,6 +10,9 @@ export const PORTRAIT = { width: 390, height: 844 };
 export const LANDSCAPE = { width: 844, height: 390 };
 export const UNFOLDED = { width: 848, height: 740 };
 
+const FRAME_MS = 16;
+const LIST_MOUNT_FRAME_COUNT = 16;
+
 beforeEach(async () => {
   jest.useRealTimers();
   await AsyncStorage.clear();
@@ -23,6 +26,11 @@ function setWindowSize(size) {
 /** Advances the fake clock and settles the promises and renders that follow. */
 export async function advanceTime(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Runs enough animation frames for a list to mount all the cells that it shows. */
+export async function finishListMount() {
+  for (let frameIndex = 0; frameIndex < LIST_MOUNT_FRAME_COUNT; frameIndex += 1) await advanceTime(FRAME_MS);
 }
 
 /** Renders the real routes on stand-in services and fake timers. A second call in a test acts as a restart. */

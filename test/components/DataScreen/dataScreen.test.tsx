@@ -6,7 +6,15 @@ import { getAbilityDescription } from '@/catalog/abilities';
 import { getCreature } from '@/catalog/creatures';
 import { getEntryText } from '@/catalog/entryText';
 import { buildLocations } from '@/domain/dataTabs';
-import { advanceTime, LANDSCAPE, pressControl, renderApp, resizeWindow, UNFOLDED } from '@/test/support/renderApp';
+import {
+  advanceTime,
+  finishListMount,
+  LANDSCAPE,
+  pressControl,
+  renderApp,
+  resizeWindow,
+  UNFOLDED,
+} from '@/test/support/renderApp';
 
 async function openTab(name, id, options = {}) {
   const app = await renderApp({ url: `/data?id=${id}`, ...options });
@@ -192,6 +200,7 @@ describe('Where to find', () => {
 
   it('renders only the visible rows of an expanded game of Magikarp’s', async () => {
     await openTab('Where to find', 129, { hasPlus: true });
+    await finishListMount();
     const games = buildLocations(getCreature(129), 'en', getFixedT('en'));
     const { name, locations } = games.find(({ gameSlug }) => gameSlug === 'sword');
 

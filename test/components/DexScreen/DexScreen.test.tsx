@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getEntryText } from '@/catalog/entryText';
-import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
+import { advanceTime, finishListMount, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function typeDigits(digits) {
   for (const digit of digits) await pressControl(digit);
@@ -119,6 +121,35 @@ describe('lid', () => {
 
     expect(services.speaker.utterances).toEqual([]);
   });
+
+  it('exposes no key of the preloaded Dex while closed', async () => {
+    await renderApp({ url: '/' });
+
+    await advanceTime(1000);
+
+    expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual(['Tap to open']);
+  });
+
+  it('reads the entry once for each opening', async () => {
+    const { services } = await renderApp({ url: '/' });
+    await pressControl('Tap to open');
+    act(() => router.back());
+    await advanceTime(1000);
+
+    await pressControl('Tap to open');
+
+    expect(services.speaker.utterances.filter(({ text }) => text.startsWith('Bulbasaur.'))).toHaveLength(2);
+  });
+
+  it('announces a typed digit once although the device under the lid also shows it', async () => {
+    await renderApp({ url: '/' });
+    await pressControl('Tap to open');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await pressControl('7');
+
+    expect(announce).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('entry', () => {
@@ -200,6 +231,7 @@ describe('Browse', () => {
 
   it('opens the pressed entry', async () => {
     await renderApp({ url: '/browse' });
+    await finishListMount();
 
     await pressControl('Number 4, Charmander');
 
@@ -210,6 +242,7 @@ describe('Browse', () => {
     const { getPathname } = await renderApp();
     await pressControl('Menu');
     await pressControl('Browse all');
+    await finishListMount();
     await pressControl('Number 4, Charmander');
 
     await pressControl('Back');
@@ -228,7 +261,9 @@ it('offers the Dex on an unknown route', async () => {
 
 it('returns to the first Dex after a menu trip from a list entry', async () => {
   await renderApp();
-  for (const name of ['Menu', 'Browse all', 'Number 4, Charmander', 'Menu', 'Settings']) await pressControl(name);
+  for (const name of ['Menu', 'Browse all']) await pressControl(name);
+  await finishListMount();
+  for (const name of ['Number 4, Charmander', 'Menu', 'Settings']) await pressControl(name);
 
   await pressControl('Back');
 

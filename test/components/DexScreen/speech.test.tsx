@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { getEntryText } from '@/catalog/entryText';
 import { createFakeSpeaker, FAKE_WORD_DURATION_MS } from '@/dev/speech/fakeSpeaker';
-import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
+import { advanceTime, finishListMount, pressControl, renderApp } from '@/test/support/renderApp';
 
 const mockRenderCounts = { sprite: 0, words: 0, text: 0, icon: 0 };
 
@@ -117,6 +117,7 @@ it('stops speech when the app enters the background', async () => {
 
 it('reads an entry that a list opens', async () => {
   const { services } = await renderApp({ url: '/browse' });
+  await finishListMount();
 
   await pressControl('Number 4, Charmander');
 

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { createFakeRecognizer } from '@/test/support/fakeRecognizer';
-import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
+import { advanceTime, finishListMount, pressControl, renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-camera', () => {
@@ -219,6 +219,7 @@ describe('camera', () => {
 
 it('keeps the back key of a Dex that a list opened after a match', async () => {
   await renderApp({ url: '/browse', services: { recognizer: createFakeRecognizer(createGuesses(0.6)) } });
+  await finishListMount();
   await pressControl('Number 4, Charmander');
   await pressControl('Scan');
   fireEvent(screen.getByTestId('camera-preview'), 'cameraReady');

@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+
+import { useIncrementalData } from '@/hooks/useIncrementalData';
+
+export interface IncrementalListProps<Item> extends FlashListProps<Item> {
+  /** Its length must not change in a transition: FlashList applies it while rendering, and cannot undo that. */
+  data: readonly Item[];
+  /** Each new `data` is a new set of results, which is shown from the top. */
+  isFiltered?: boolean;
+}
+
+const DRAW_DISTANCE = 250;
+const MIN_BATCH_SIZE = 3;
+
+/** A FlashList that mounts a few cells per frame, where a plain one would mount all visible cells in one task. */
+export function IncrementalList<Item>({
+  data,
+  isFiltered = false,
+  numColumns = 1,
+  ...listProps
+}: IncrementalListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  function isRenderWindowFull(): boolean {
+    const list = listRef.current;
+    // At the top of the list, FlashList draws both of its buffers below the viewport.
+    return (
+      list !== null && list.getChildContainerDimensions().height >= list.getWindowSize().height + 2 * DRAW_DISTANCE
+    );
+  }
+
+  function scrollToTop(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const mountedData = useIncrementalData(data, {
+    batchSize: Math.ceil(MIN_BATCH_SIZE / numColumns) * numColumns,
+    isSaturated: isRenderWindowFull,
+    onRestart: isFiltered ? scrollToTop : undefined,
+  });
+
+  return (
+    <FlashList ref={listRef} data={mountedData} numColumns={numColumns} drawDistance={DRAW_DISTANCE} {...listProps} />
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+interface IncrementalDataOptions {
+  batchSize: number;
+  /** Called before each batch. When it returns true, all remaining items are added at once. */
+  isSaturated?: () => boolean;
+  /** If set, new `data` starts again from its first batch on the next frame, and this is called first. */
+  onRestart?: () => void;
+}
+
+/** Returns a prefix of `data` that starts empty and grows by `batchSize` items per frame, until it is `data` itself. */
+export function useIncrementalData<Item>(
+  data: readonly Item[],
+  { batchSize, isSaturated, onRestart }: IncrementalDataOptions,
+): readonly Item[] {
+  const [progress, setProgress] = useState({ items: data, limit: 0 });
+  const { limit } = progress;
+  const items = onRestart ? progress.items : data;
+  const isComplete = items === data && limit === Infinity;
+
+  const addBatch = useEffectEvent(() => {
+    if (items !== data) {
+      onRestart?.();
+      setProgress({ items: data, limit: batchSize });
+    } else {
+      const isLastBatch = limit + batchSize >= items.length || isSaturated?.();
+      setProgress({ items, limit: isLastBatch ? Infinity : limit + batchSize });
+    }
+  });
+
+  useEffect(() => {
+    if (isComplete) return;
+    const frameId = requestAnimationFrame(() => addBatch());
+    return () => cancelAnimationFrame(frameId);
+  }, [isComplete, progress]);
+
+  return limit >= items.length ? items : items.slice(0, limit);
+}
