@@ -4,7 +4,7 @@ import { getI18n } from 'react-i18next';
 import { selectLanguage } from '@/redux/settings/slice';
 import type { AppStore } from '@/redux/store';
 
-/** Keeps i18next on the language setting. It changes during the dispatch, so no render mixes two languages. */
+/** Keeps i18next's default instance, which translates toasts and the error screens, on the language setting. */
 export function useLanguageSetting(store: AppStore): void {
   useLayoutEffect(() => {
     function applyLanguage(): void {

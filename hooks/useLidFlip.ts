@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -16,8 +16,8 @@ import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { durations, fadeConfig } from '@/theme/motion';
 
 interface LidFlip {
-  /** The unpowered device under the lid is mounted only from the first touch, which keeps it out of start-up. */
-  isInteriorMounted: boolean;
+  /** False while the lid is at rest and covers the device. */
+  isInteriorVisible: boolean;
   lidStyle: AnimatedStyle<ViewStyle>;
   dragGesture: PanGesture;
   prepareToOpen: () => void;
@@ -38,25 +38,30 @@ function openDex(): void {
 export function useLidFlip(): LidFlip {
   const { width } = useDeviceLayout();
   const isMotionReduced = useReducedMotion();
-  const [isInteriorMounted, setIsInteriorMounted] = useState(false);
+  const [isInteriorVisible, setIsInteriorVisible] = useState(false);
   const progress = useSharedValue(0);
 
   useFocusEffect(
     useCallback(() => {
-      if (progress.get() > 0) {
-        setIsInteriorMounted(true);
-        progress.set(
-          withTiming(0, FLIP_CONFIG, (isFinished) => {
-            if (isFinished) scheduleOnRN(setIsInteriorMounted, false);
-          }),
-        );
+      function handleClosed(): void {
+        setIsInteriorVisible(false);
+        // The Dex mounts in the background, so that it replaces the interior without an empty frame.
+        router.prefetch('/dex');
       }
-      return () => setIsInteriorMounted(false);
+      if (progress.get() === 0) {
+        handleClosed();
+        return;
+      }
+      progress.set(
+        withTiming(0, FLIP_CONFIG, (isFinished) => {
+          if (isFinished) scheduleOnRN(handleClosed);
+        }),
+      );
     }, [progress]),
   );
 
   function prepareToOpen(): void {
-    startTransition(() => setIsInteriorMounted(true));
+    setIsInteriorVisible(true);
   }
 
   function openLid(): void {
@@ -88,5 +93,5 @@ export function useLidFlip(): LidFlip {
       : { transform: [{ perspective: width * 4 }, { rotateY: `${progress.get() * OPEN_ANGLE}deg` }] },
   );
 
-  return { isInteriorMounted, lidStyle, dragGesture, prepareToOpen, openLid };
+  return { isInteriorVisible, lidStyle, dragGesture, prepareToOpen, openLid };
 }

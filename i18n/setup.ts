@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { use as addPlugin } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { getI18n, initReactI18next } from 'react-i18next';
 
 import { en } from '@/i18n/en';
 import { es } from '@/i18n/es';
@@ -16,3 +16,10 @@ void addPlugin(initReactI18next).init({
   // React Native renders strings as text, so there is no markup to escape.
   interpolation: { escapeValue: false },
 });
+
+/** Instances that share the resources and never change language. The default instance follows the setting. */
+export const i18nByLanguage = {
+  en: getI18n().cloneInstance({ lng: 'en' }),
+  es: getI18n().cloneInstance({ lng: 'es' }),
+  it: getI18n().cloneInstance({ lng: 'it' }),
+};

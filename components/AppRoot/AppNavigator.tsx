@@ -8,15 +8,9 @@ import { useFoldPosture } from '@/hooks/useFoldPosture';
 import { useEntitlementUpdates } from '@/hooks/usePlus';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
-/** List screens defer only their sheet, and the Dex must replace the lid's interior without an empty frame. */
-const DEFERRED_ROUTE_NAMES = ['data', 'scan', 'quiz', 'clues'];
-
+/** The lid is not deferred, because it replaces the splash screen. */
 function renderScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return DEFERRED_ROUTE_NAMES.includes(route.name) ? (
-    <Deferred fallback={<CaseSurface />}>{children}</Deferred>
-  ) : (
-    children
-  );
+  return route.name === 'index' ? children : <Deferred fallback={<CaseSurface />}>{children}</Deferred>;
 }
 
 /** The screens, and the app-wide subscriptions that need stored data to be loaded. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppNavigator } from '@/components/AppRoot/AppNavigator';
+import { LanguageProvider } from '@/components/AppRoot/LanguageProvider';
 import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { TrophyAnnouncer } from '@/components/TrophyModal/TrophyAnnouncer';
 import { CaseSurface } from '@/components/ui/CaseSurface';
@@ -27,8 +28,12 @@ export function RootLayout(): ReactElement {
           onAction={retry}
         />
       )}
-      {status === 'ready' && <AppNavigator />}
-      <TrophyAnnouncer />
+      {status === 'ready' && (
+        <LanguageProvider>
+          <AppNavigator />
+          <TrophyAnnouncer />
+        </LanguageProvider>
+      )}
       <ToastHost />
     </>
   );

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +18,11 @@ export function CluesScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { round, clueBestScore } = useAppSelector(selectClues);
+  // The keys respond at once, and the displays follow in an interruptible render.
+  const deferredRound = useDeferredValue(round);
+  // A round that ended before the screen opened is about to be replaced, and is not shown again.
+  const [expiredRound] = useState(round?.verdict ? round : null);
+  const displayedRound = deferredRound === expiredRound ? null : deferredRound;
   const actions = useClueActions();
 
   useLayoutEffect(() => {
@@ -31,15 +36,18 @@ export function CluesScreen(): ReactElement {
         <>
           <ScreenHeader title={t('menu.clues')} />
           <Bezel>
-            {round?.verdict === null && <HiddenEntry round={round} bestScore={clueBestScore} />}
-            {round?.verdict && <RevealScreen creatureId={round.creatureId} verdict={round.verdict} />}
+            {displayedRound?.verdict === null && <HiddenEntry round={displayedRound} bestScore={clueBestScore} />}
+            {displayedRound?.verdict && (
+              <RevealScreen creatureId={displayedRound.creatureId} verdict={displayedRound.verdict} />
+            )}
           </Bezel>
         </>
       }
       second={
-        round && (
+        round &&
+        displayedRound && (
           <>
-            <ClueDisplay round={round} onRepeat={actions.repeatClues} />
+            <ClueDisplay round={displayedRound} onRepeat={actions.repeatClues} />
             <ClueKeys round={round} bestScore={clueBestScore} actions={actions} />
           </>
         )

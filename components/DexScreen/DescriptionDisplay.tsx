@@ -24,7 +24,6 @@ function openDataScreen(): void {
 export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  // The words are the most expensive part of an entry, so they render after the sprite and can be interrupted.
   const creature = useDeferredValue(useCurrentCreature());
   const originText = getOriginText(creature, language);
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -15,7 +15,7 @@ const SWIPE_DISTANCE = 40;
 /** The current entry on the main screen. Swiping left opens the next one, and right the previous one. */
 export function EntryScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const creature = useCurrentCreature();
+  const creature = useDeferredValue(useCurrentCreature());
   const swipeGesture = Gesture.Pan()
     .withTestId('entry-swipe')
     .runOnJS(true)

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +21,9 @@ export function Readout(): ReactElement {
   const isTyping = typedDigits !== '';
   const digits = isTyping ? typedDigits : String(creatureId);
   const label = t('dex.readout', { number: digits });
-  useAnnouncement(isTyping ? label : null);
+  // Every mounted Dex shows the typed digits, and only one may announce them.
+  const isFocused = useIsFocused();
+  useAnnouncement(isTyping && isFocused ? label : null);
   return (
     <Display testID="readout" accessible role="status" accessibilityLabel={label} style={styles.readout}>
       <AppText variant="largeNumber" color={displayColors.unlit} style={styles.digits}>

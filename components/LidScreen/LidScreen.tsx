@@ -7,19 +7,20 @@ import Animated from 'react-native-reanimated';
 import { DexDevice } from '@/components/DexScreen/DexDevice';
 import { LidFace } from '@/components/LidScreen/LidFace';
 import { CaseSurface } from '@/components/ui/CaseSurface';
+import { Deferred } from '@/components/ui/Deferred';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { useLidFlip } from '@/hooks/useLidFlip';
 
 export function LidScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isInteriorMounted, lidStyle, dragGesture, prepareToOpen, openLid } = useLidFlip();
+  const { isInteriorVisible, lidStyle, dragGesture, prepareToOpen, openLid } = useLidFlip();
   return (
     <CaseSurface style={styles.screen}>
-      {isInteriorMounted && (
-        <View aria-hidden style={styles.interior}>
+      <View aria-hidden style={[styles.interior, !isInteriorVisible && styles.hidden]}>
+        <Deferred>
           <DexDevice isPowered={false} />
-        </View>
-      )}
+        </Deferred>
+      </View>
       <GestureDetector gesture={dragGesture}>
         <Animated.View style={[styles.lid, lidStyle]}>
           <HapticPressable
@@ -40,5 +41,6 @@ export function LidScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { overflow: 'hidden' },
   interior: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  hidden: { display: 'none' },
   lid: { flex: 1, transformOrigin: 'right' },
 });

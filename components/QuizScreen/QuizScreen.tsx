@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QuizKeys } from '@/components/QuizScreen/QuizKeys';
@@ -20,6 +20,11 @@ export function QuizScreen(): ReactElement {
   const isSplit = useDeviceLayout().regions !== null;
   const quiz = useAppSelector(selectQuiz);
   const { question } = quiz;
+  // The keys respond at once, and the displays follow in an interruptible render.
+  const displayedQuiz = useDeferredValue(quiz);
+  // A question that was answered before the screen opened is about to be replaced, and is not shown again.
+  const [expiredQuestion] = useState(question?.selectedId === null ? null : question);
+  const displayedQuestion = displayedQuiz.question === expiredQuestion ? null : displayedQuiz.question;
 
   useLayoutEffect(() => {
     dispatch(askNextQuestion());
@@ -30,15 +35,20 @@ export function QuizScreen(): ReactElement {
       first={
         <>
           <ScreenHeader title={t('menu.quiz')} actions={<RegionFilter region={quiz.region} />} />
-          {!isSplit && <StreakDisplays streaks={quiz} />}
+          {!isSplit && <StreakDisplays streaks={displayedQuiz} />}
           <Bezel>
-            {question && <RevealScreen creatureId={question.creatureId} verdict={getQuizVerdict(question, quiz)} />}
+            {displayedQuestion && (
+              <RevealScreen
+                creatureId={displayedQuestion.creatureId}
+                verdict={getQuizVerdict(displayedQuestion, displayedQuiz)}
+              />
+            )}
           </Bezel>
         </>
       }
       second={
         <>
-          {isSplit && <StreakDisplays streaks={quiz} />}
+          {isSplit && <StreakDisplays streaks={displayedQuiz} />}
           {question && <QuizKeys question={question} />}
         </>
       }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { useModalRegistration } from '@/hooks/useOpenModals';
 
 interface AppModalProps {
@@ -15,20 +16,22 @@ interface AppModalProps {
 export function AppModal({ accessibilityLabel, onClose, onShow, children }: AppModalProps): ReactElement {
   useModalRegistration();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      accessibilityLabel={accessibilityLabel}
-      onRequestClose={onClose}
-      onShow={onShow}
-    >
-      <View onAccessibilityEscape={onClose} style={styles.content}>
-        {children}
-      </View>
-    </Modal>
+    <Deferred>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="fade"
+        supportedOrientations={['portrait', 'landscape']}
+        accessibilityLabel={accessibilityLabel}
+        onRequestClose={onClose}
+        onShow={onShow}
+      >
+        <View onAccessibilityEscape={onClose} style={styles.content}>
+          {children}
+        </View>
+      </Modal>
+    </Deferred>
   );
 }
 

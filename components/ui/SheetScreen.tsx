@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaseSurface } from '@/components/ui/CaseSurface';
-import { Deferred } from '@/components/ui/Deferred';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -27,9 +26,7 @@ export function SheetScreen({ banner, children, ...headerProps }: SheetScreenPro
           {banner}
         </View>
       </View>
-      <View style={[styles.sheet, sideInsets]}>
-        <Deferred>{children}</Deferred>
-      </View>
+      <View style={[styles.sheet, sideInsets]}>{children}</View>
     </CaseSurface>
   );
 }
