@@ -1,5 +1,7 @@
 const CPU_THROTTLE_RATE = 4;
 const SETTLE_MS = 1500;
+const TAP_MS = 80;
+const SCROLL_GESTURE = { x: 195, y: 700, yDistance: -1500, speed: 1500 };
 
 /** Runs in the page. The browser reports only tasks of 50 ms or more. */
 function observeLongTasks() {
@@ -43,11 +45,18 @@ export async function createProfiler(page) {
   return {
     measureLongestTask,
     /** The locator is resolved first, because resolving it also runs on the page's main thread. */
-    async measureClick(locator) {
-      await page.waitForTimeout(SETTLE_MS / 3);
+    async measureTap(locator) {
       await locator.scrollIntoViewIfNeeded();
       const { x, y, width, height } = await locator.boundingBox();
-      return measureLongestTask(() => page.mouse.click(x + width / 2, y + height / 2));
+      const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+      return measureLongestTask(async () => {
+        await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+        await page.waitForTimeout(TAP_MS);
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      });
+    },
+    measureScroll() {
+      return measureLongestTask(() => session.send('Input.synthesizeScrollGesture', SCROLL_GESTURE));
     },
     async measureReload() {
       await runThrottled(async () => {
