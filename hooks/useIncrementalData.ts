@@ -8,6 +8,11 @@ interface IncrementalDataOptions {
   onRestart?: () => void;
 }
 
+/** The first item has a frame to itself, because it also pays for loading its component and for the first layout. */
+function getNextLimit(limit: number, batchSize: number): number {
+  return limit === 0 ? 1 : (Math.floor(limit / batchSize) + 1) * batchSize;
+}
+
 /** Returns a prefix of `data` that starts empty and grows by `batchSize` items per frame, until it is `data` itself. */
 export function useIncrementalData<Item>(
   data: readonly Item[],
@@ -23,8 +28,8 @@ export function useIncrementalData<Item>(
       onRestart?.();
       setProgress({ items: data, limit: batchSize });
     } else {
-      const isLastBatch = limit + batchSize >= items.length || isSaturated?.();
-      setProgress({ items, limit: isLastBatch ? Infinity : limit + batchSize });
+      const nextLimit = getNextLimit(limit, batchSize);
+      setProgress({ items, limit: nextLimit >= items.length || isSaturated?.() ? Infinity : nextLimit });
     }
   });
 

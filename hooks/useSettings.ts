@@ -1,21 +1,24 @@
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
 import { getCreature } from '@/catalog/creatures';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
-import { selectActiveCaseColor } from '@/redux/settings/selectors';
 import { selectCurrentCreatureId } from '@/redux/settings/slice';
 import { casePalettes, type CasePalette } from '@/theme/casePalettes';
 import type { Creature, Language } from '@/types/creature';
+import { FREE_CASE_COLOR } from '@/types/settings';
 
 export const LanguageContext = createContext<Language | null>(null);
+
+/** The default applies while settings load and on the error screens, where it matches the splash screen. */
+export const CasePaletteContext = createContext(casePalettes[FREE_CASE_COLOR]);
 
 export function useLanguage(): Language {
   return useRequiredContext(LanguageContext, 'LanguageContext');
 }
 
 export function useCasePalette(): CasePalette {
-  return casePalettes[useAppSelector(selectActiveCaseColor)];
+  return use(CasePaletteContext);
 }
 
 export function useCurrentCreature(): Creature {

@@ -1,5 +1,6 @@
 import '@/i18n/setup';
 
+import { StatusBar } from 'expo-status-bar';
 import { t } from 'i18next';
 import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
@@ -34,6 +35,8 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
 
   return (
     <GestureHandlerRootView>
+      {/* For the default case. `AppearanceProvider` overrides it while it is mounted. */}
+      <StatusBar style="light" />
       <View testID="app-root" onLayout={handleLayout} style={styles.root}>
         <Provider store={store}>
           <ServicesContext value={services}>

@@ -1,23 +1,19 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppearanceProvider } from '@/components/AppRoot/AppearanceProvider';
 import { AppNavigator } from '@/components/AppRoot/AppNavigator';
-import { LanguageProvider } from '@/components/AppRoot/LanguageProvider';
 import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { TrophyAnnouncer } from '@/components/TrophyModal/TrophyAnnouncer';
 import { CaseSurface } from '@/components/ui/CaseSurface';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useCasePalette } from '@/hooks/useSettings';
 import { useStartup } from '@/hooks/useStartup';
 
 export function RootLayout(): ReactElement {
   const { t } = useTranslation();
-  const { statusBarStyle } = useCasePalette();
   const { status, retry } = useStartup();
   return (
     <>
-      <StatusBar style={statusBarStyle} />
       {status === 'loading' && <CaseSurface />}
       {status === 'failed' && (
         <ErrorScreen
@@ -29,10 +25,10 @@ export function RootLayout(): ReactElement {
         />
       )}
       {status === 'ready' && (
-        <LanguageProvider>
+        <AppearanceProvider>
           <AppNavigator />
           <TrophyAnnouncer />
-        </LanguageProvider>
+        </AppearanceProvider>
       )}
       <ToastHost />
     </>

@@ -17,12 +17,10 @@ import { startNextRound } from '@/redux/clues/thunks';
 export function CluesScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { round, clueBestScore } = useAppSelector(selectClues);
-  // The keys respond at once, and the displays follow in an interruptible render.
-  const deferredRound = useDeferredValue(round);
+  const { round: storedRound, clueBestScore } = useDeferredValue(useAppSelector(selectClues));
   // A round that ended before the screen opened is about to be replaced, and is not shown again.
-  const [expiredRound] = useState(round?.verdict ? round : null);
-  const displayedRound = deferredRound === expiredRound ? null : deferredRound;
+  const [expiredRound] = useState(storedRound?.verdict ? storedRound : null);
+  const round = storedRound === expiredRound ? null : storedRound;
   const actions = useClueActions();
 
   useLayoutEffect(() => {
@@ -36,18 +34,15 @@ export function CluesScreen(): ReactElement {
         <>
           <ScreenHeader title={t('menu.clues')} />
           <Bezel>
-            {displayedRound?.verdict === null && <HiddenEntry round={displayedRound} bestScore={clueBestScore} />}
-            {displayedRound?.verdict && (
-              <RevealScreen creatureId={displayedRound.creatureId} verdict={displayedRound.verdict} />
-            )}
+            {round?.verdict === null && <HiddenEntry round={round} bestScore={clueBestScore} />}
+            {round?.verdict && <RevealScreen creatureId={round.creatureId} verdict={round.verdict} />}
           </Bezel>
         </>
       }
       second={
-        round &&
-        displayedRound && (
+        round && (
           <>
-            <ClueDisplay round={displayedRound} onRepeat={actions.repeatClues} />
+            <ClueDisplay round={round} onRepeat={actions.repeatClues} />
             <ClueKeys round={round} bestScore={clueBestScore} actions={actions} />
           </>
         )

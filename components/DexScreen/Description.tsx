@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -40,7 +40,7 @@ export function Description({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const spokenLineTop = useRef(0);
-  const spokenIndex = useSpokenWordIndex(text, language);
+  const spokenIndex = useDeferredValue(useSpokenWordIndex(text, language));
 
   const scrollToWord = useCallback(
     (wordTop: number) => {

@@ -18,13 +18,10 @@ export function QuizScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSplit = useDeviceLayout().regions !== null;
-  const quiz = useAppSelector(selectQuiz);
-  const { question } = quiz;
-  // The keys respond at once, and the displays follow in an interruptible render.
-  const displayedQuiz = useDeferredValue(quiz);
+  const quiz = useDeferredValue(useAppSelector(selectQuiz));
   // A question that was answered before the screen opened is about to be replaced, and is not shown again.
-  const [expiredQuestion] = useState(question?.selectedId === null ? null : question);
-  const displayedQuestion = displayedQuiz.question === expiredQuestion ? null : displayedQuiz.question;
+  const [expiredQuestion] = useState(quiz.question?.selectedId === null ? null : quiz.question);
+  const question = quiz.question === expiredQuestion ? null : quiz.question;
 
   useLayoutEffect(() => {
     dispatch(askNextQuestion());
@@ -35,20 +32,15 @@ export function QuizScreen(): ReactElement {
       first={
         <>
           <ScreenHeader title={t('menu.quiz')} actions={<RegionFilter region={quiz.region} />} />
-          {!isSplit && <StreakDisplays streaks={displayedQuiz} />}
+          {!isSplit && <StreakDisplays streaks={quiz} />}
           <Bezel>
-            {displayedQuestion && (
-              <RevealScreen
-                creatureId={displayedQuestion.creatureId}
-                verdict={getQuizVerdict(displayedQuestion, displayedQuiz)}
-              />
-            )}
+            {question && <RevealScreen creatureId={question.creatureId} verdict={getQuizVerdict(question, quiz)} />}
           </Bezel>
         </>
       }
       second={
         <>
-          {isSplit && <StreakDisplays streaks={displayedQuiz} />}
+          {isSplit && <StreakDisplays streaks={quiz} />}
           {question && <QuizKeys question={question} />}
         </>
       }

@@ -11,7 +11,7 @@ export interface IncrementalListProps<Item> extends FlashListProps<Item> {
 }
 
 const DRAW_DISTANCE = 250;
-const MIN_BATCH_SIZE = 3;
+const MIN_BATCH_SIZE = 2;
 
 /** A FlashList that mounts a few cells per frame, where a plain one would mount all visible cells in one task. */
 export function IncrementalList<Item>({

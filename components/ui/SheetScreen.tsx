@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaseSurface } from '@/components/ui/CaseSurface';
+import { Deferred } from '@/components/ui/Deferred';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -26,7 +27,9 @@ export function SheetScreen({ banner, children, ...headerProps }: SheetScreenPro
           {banner}
         </View>
       </View>
-      <View style={[styles.sheet, sideInsets]}>{children}</View>
+      <View style={[styles.sheet, sideInsets]}>
+        <Deferred>{children}</Deferred>
+      </View>
     </CaseSurface>
   );
 }

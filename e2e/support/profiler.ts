@@ -59,6 +59,7 @@ export async function createProfiler(page) {
       return measureLongestTask(() => session.send('Input.synthesizeScrollGesture', SCROLL_GESTURE));
     },
     async measureReload() {
+      await page.waitForTimeout(SETTLE_MS);
       await runThrottled(async () => {
         await page.reload();
         await page.waitForFunction(() => globalThis.firstScreenTime, undefined, { polling: 250 });

@@ -15,10 +15,18 @@ function runFrames(frameCount) {
   for (let index = 0; index < frameCount; index += 1) act(() => jest.runOnlyPendingTimers());
 }
 
-it('adds one batch per frame', () => {
+it('adds one item in the first frame', () => {
   const { result } = renderIncrementalData();
 
-  runFrames(2);
+  runFrames(1);
+
+  expect(result.current).toEqual([1]);
+});
+
+it('completes one batch in each later frame', () => {
+  const { result } = renderIncrementalData();
+
+  runFrames(3);
 
   expect(result.current).toEqual([1, 2, 3, 4]);
 });
@@ -26,7 +34,7 @@ it('adds one batch per frame', () => {
 it('ends with the array that it was given', () => {
   const { result } = renderIncrementalData();
 
-  runFrames(4);
+  runFrames(5);
 
   expect(result.current).toBe(NUMBERS);
 });
@@ -34,7 +42,7 @@ it('ends with the array that it was given', () => {
 it('requests no frame after the last batch', () => {
   renderIncrementalData();
 
-  runFrames(4);
+  runFrames(5);
 
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -49,7 +57,7 @@ it('adds all remaining items once isSaturated returns true', () => {
 
 it('returns changed data whole when there is no onRestart', () => {
   const { result, rerender } = renderIncrementalData();
-  runFrames(4);
+  runFrames(5);
 
   rerender(LETTERS);
 
@@ -59,7 +67,7 @@ it('returns changed data whole when there is no onRestart', () => {
 it('restarts changed data from its first batch when there is an onRestart', () => {
   const onRestart = jest.fn();
   const { result, rerender } = renderIncrementalData({ onRestart });
-  runFrames(4);
+  runFrames(5);
 
   rerender(LETTERS);
   runFrames(1);
