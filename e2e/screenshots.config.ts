@@ -2,4 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { browserConfig } from './support/browserConfig';
 
-export default defineConfig({ ...browserConfig, testDir: 'screenshots', testMatch: '*.ts', workers: 1 });
+export default defineConfig({
+  ...browserConfig,
+  testDir: 'screenshots',
+  testMatch: '*.ts',
+  fullyParallel: true,
+  workers: 2,
+});

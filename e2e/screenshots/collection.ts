@@ -2,12 +2,7 @@ import { getButton } from '../support/app';
 import { getCatchCell, seedCollection } from '../support/collection';
 import { defineScreenshot } from '../support/screenshots';
 
-const MINOR_STATE = { devices: ['small', 'landscape'] };
-const ITALIAN_LARGE_TEXT = {
-  settings: { lang: 'it', caseColor: 'yellow' },
-  fontScale: 1.3,
-  devices: ['small', 'phone', 'landscape'],
-};
+const ITALIAN_LARGE_TEXT = { settings: { lang: 'it', caseColor: 'yellow' }, fontScale: 1.3 };
 
 const COLLECTION = {
   catches: {
@@ -46,25 +41,24 @@ const searchFor = (query) => async (page) => {
 };
 
 defineSeeded('tracker', '/tracker');
-defineEmpty('tracker-first-use', '/tracker', MINOR_STATE);
+defineEmpty('tracker-first-use', '/tracker');
 defineSeeded('tracker-italian-large-text', '/tracker', ITALIAN_LARGE_TEXT);
-defineScreenshot('tracker-locked', { url: '/tracker', ...MINOR_STATE });
+defineScreenshot('tracker-locked', { url: '/tracker' });
 
 defineSeeded('dex-grid', '/tracker/1');
 defineSeeded('dex-grid-italian-large-text', '/tracker/29', ITALIAN_LARGE_TEXT);
-defineSeeded('dex-grid-search', '/tracker/1', { ...MINOR_STATE, prepare: searchFor('char') });
-defineEmpty('dex-grid-no-match', '/tracker/1', { ...MINOR_STATE, prepare: searchFor('qqqqqqq') });
-defineEmpty('dex-grid-no-catches', '/tracker/1', { ...MINOR_STATE, prepare: selectFilter('Caught') });
-defineSeeded('dex-grid-none-missing', '/tracker/2', { ...MINOR_STATE, prepare: selectFilter('Missing') });
-defineEmpty('dex-grid-confirm', '/tracker/1', { ...MINOR_STATE, prepare: markAll });
+defineSeeded('dex-grid-search', '/tracker/1', { prepare: searchFor('char') });
+defineEmpty('dex-grid-no-match', '/tracker/1', { prepare: searchFor('qqqqqqq') });
+defineEmpty('dex-grid-no-catches', '/tracker/1', { prepare: selectFilter('Caught') });
+defineSeeded('dex-grid-none-missing', '/tracker/2', { prepare: selectFilter('Missing') });
+defineEmpty('dex-grid-confirm', '/tracker/1', { prepare: markAll });
 defineEmpty('dex-grid-undo', '/tracker/1', {
-  devices: ['phone'],
   prepare: async (page) => {
     await searchFor('saur')(page);
     await markAll(page);
   },
 });
-defineEmpty('dex-grid-unknown', '/tracker/99', MINOR_STATE);
+defineEmpty('dex-grid-unknown', '/tracker/99');
 
 defineSeeded('trophy-modal', '/tracker/7', {
   prepare: async (page) => {
@@ -77,23 +71,21 @@ defineSeeded('trophy-modal-italian-large-text', '/trophies', {
   prepare: (page) => page.getByRole('button', { name: /^Luminopoli Dimensionale/ }).click(),
 });
 defineSeeded('trophies', '/trophies');
-defineEmpty('trophies-first-use', '/trophies', MINOR_STATE);
+defineEmpty('trophies-first-use', '/trophies');
 defineSeeded('trophies-italian-large-text', '/trophies', ITALIAN_LARGE_TEXT);
 
 defineSeeded('team', '/team');
 defineSeeded('team-multipliers', '/team', {
-  ...MINOR_STATE,
   prepare: (page) => page.getByRole('button', { name: /^Electric:/ }).click(),
 });
 defineEmpty('team-first-use', '/team');
 defineEmpty('team-no-shared-weakness', '/team', {
-  ...MINOR_STATE,
   settings: { lang: 'es', caseColor: 'black' },
   prepare: (page) => seedCollection(page, { teamIds: [25, 6] }),
 });
 defineSeeded('team-italian-large-text', '/team', ITALIAN_LARGE_TEXT);
 
 defineSeeded('favourites', '/favourites');
-defineEmpty('favourites-first-use', '/favourites', MINOR_STATE);
+defineEmpty('favourites-first-use', '/favourites');
 defineSeeded('favourites-italian-large-text', '/favourites', ITALIAN_LARGE_TEXT);
-defineSeeded('dex-favourite', '/dex?id=6', MINOR_STATE);
+defineSeeded('dex-favourite', '/dex?id=6');

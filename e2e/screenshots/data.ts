@@ -1,7 +1,6 @@
 import { getButton } from '../support/app';
 import { defineScreenshot } from '../support/screenshots';
 
-const SMALL_DEVICES = ['small', 'flip', 'landscape'];
 const LARGE_ITALIAN_TEXT = {
   settings: { lang: 'it', caseColor: 'yellow', units: 'imperial' },
   hasPlus: true,
@@ -13,7 +12,7 @@ function selectTab(name) {
 }
 
 defineScreenshot('data-stats', { url: '/data?id=6' });
-defineScreenshot('data-invalid-id', { url: '/data?id=abc', devices: ['small'] });
+defineScreenshot('data-invalid-id', { url: '/data?id=abc' });
 defineScreenshot('data-abilities', { url: '/data?id=133', prepare: selectTab('Abilities') });
 defineScreenshot('data-moves', { url: '/data?id=6', prepare: selectTab('Moves') });
 defineScreenshot('data-evolutions', { url: '/data?id=133', prepare: selectTab('Evolutions') });
@@ -21,41 +20,28 @@ defineScreenshot('data-evolutions-spanish-black', {
   url: '/data?id=863',
   settings: { lang: 'es', caseColor: 'black' },
   hasPlus: true,
-  devices: ['small', 'phone'],
   prepare: selectTab('Evoluciones'),
 });
 defineScreenshot('data-evolutions-expanded', {
   url: '/data?id=82',
-  devices: ['small', 'phone'],
   async prepare(page) {
     await selectTab('Evolutions')(page);
     await getButton(page, /more ways/).click();
   },
 });
-defineScreenshot('data-evolutions-none', {
-  url: '/data?id=128',
-  devices: SMALL_DEVICES,
-  prepare: selectTab('Evolutions'),
-});
+defineScreenshot('data-evolutions-none', { url: '/data?id=128', prepare: selectTab('Evolutions') });
 defineScreenshot('data-matchups', { url: '/data?id=6', prepare: selectTab('Matchups') });
 defineScreenshot('data-locations', { url: '/data?id=25', hasPlus: true, prepare: selectTab('Where to find') });
 defineScreenshot('data-locations-locked', { url: '/data?id=25', prepare: selectTab('Where to find') });
-defineScreenshot('data-locations-none', {
-  url: '/data?id=908',
-  hasPlus: true,
-  devices: SMALL_DEVICES,
-  prepare: selectTab('Where to find'),
-});
+defineScreenshot('data-locations-none', { url: '/data?id=908', hasPlus: true, prepare: selectTab('Where to find') });
 defineScreenshot('data-stats-italian-large-text', { url: '/data?id=1020', ...LARGE_ITALIAN_TEXT });
 defineScreenshot('data-moves-italian-large-text', {
   url: '/data?id=740',
   ...LARGE_ITALIAN_TEXT,
-  devices: SMALL_DEVICES,
   prepare: selectTab('Mosse'),
 });
 defineScreenshot('data-matchups-italian-large-text', {
   url: '/data?id=740',
   ...LARGE_ITALIAN_TEXT,
-  devices: SMALL_DEVICES,
   prepare: selectTab('Debolezze'),
 });

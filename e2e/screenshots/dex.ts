@@ -29,11 +29,7 @@ async function crashOnNextEntry(page) {
 }
 
 defineScreenshot('lid', { url: '/' });
-defineScreenshot('lid-cutout', {
-  url: '/',
-  devices: ['small', 'phone'],
-  prepare: (page) => configureFold(page, { cutoutPosition: 'centre' }),
-});
+defineScreenshot('lid-cutout', { url: '/', prepare: (page) => configureFold(page, { cutoutPosition: 'centre' }) });
 defineScreenshot('dex', { url: '/dex?id=6' });
 defineScreenshot('dex-italian-yellow-large-text', {
   url: '/dex?id=740',
@@ -46,28 +42,15 @@ defineScreenshot('dex-spanish-black', {
   settings: { lang: 'es', caseColor: 'black' },
   hasPlus: true,
 });
-defineScreenshot('dex-invalid-number', {
-  url: '/dex?id=9999',
-  devices: ['small'],
-  settings: { caseColor: 'silver' },
-  hasPlus: true,
-});
+defineScreenshot('dex-invalid-number', { url: '/dex?id=9999', settings: { caseColor: 'silver' }, hasPlus: true });
 defineScreenshot('menu', { url: '/dex?id=6', prepare: (page) => getButton(page, 'Menu').click() });
 defineScreenshot('search-prompt', { url: '/dex', prepare: (page) => searchFor(page, '') });
 defineScreenshot('search-results', { url: '/dex', prepare: (page) => searchFor(page, 'char') });
-defineScreenshot('search-no-match', { url: '/dex', devices: ['small'], prepare: (page) => searchFor(page, 'qqqqqqq') });
+defineScreenshot('search-no-match', { url: '/dex', prepare: (page) => searchFor(page, 'qqqqqqq') });
 defineScreenshot('not-found', { url: '/nowhere' });
 defineScreenshot('browse', { url: '/browse' });
-defineScreenshot('browse-type-filter', {
-  url: '/browse',
-  devices: ['small', 'landscape'],
-  prepare: (page) => getButton(page, 'Type').click(),
-});
-defineScreenshot('browse-no-match', {
-  url: '/browse',
-  devices: ['small', 'landscape'],
-  prepare: (page) => page.getByRole('textbox').fill('qqqqqqq'),
-});
-defineScreenshot('dex-without-sprite', { url: '/dex?id=1000', devices: ['small', 'phone'] });
+defineScreenshot('browse-type-filter', { url: '/browse', prepare: (page) => getButton(page, 'Type').click() });
+defineScreenshot('browse-no-match', { url: '/browse', prepare: (page) => page.getByRole('textbox').fill('qqqqqqq') });
+defineScreenshot('dex-without-sprite', { url: '/dex?id=1000' });
 defineScreenshot('storage-error', { url: '/dex', prepare: reloadWithUnreadableStorage });
-defineScreenshot('crash', { url: '/dex', devices: ['small', 'landscape'], prepare: crashOnNextEntry });
+defineScreenshot('crash', { url: '/dex', prepare: crashOnNextEntry });

@@ -2,7 +2,6 @@ import { getButton } from '../support/app';
 import { createCluesStorage, createQuizStorage, submitGuess, typeGuess } from '../support/games';
 import { defineScreenshot } from '../support/screenshots';
 
-const PORTRAIT_DEVICES = ['small', 'phone'];
 const LONG_NAME_QUESTION = { creatureId: 740, choiceIds: [740, 662, 851, 1021], currentStreak: 127, bestStreak: 127 };
 
 function defineQuizScreenshot(name, { quiz = undefined, buttonName = undefined, ...options }) {
@@ -15,10 +14,10 @@ function defineCluesScreenshot(name, { round = undefined, ...options }) {
 }
 
 defineQuizScreenshot('quiz', {});
-defineQuizScreenshot('quiz-reading', { buttonName: 'Read the names', devices: ['phone'] });
-defineQuizScreenshot('quiz-correct', { buttonName: 'Gengar', devices: PORTRAIT_DEVICES });
+defineQuizScreenshot('quiz-reading', { buttonName: 'Read the names' });
+defineQuizScreenshot('quiz-correct', { buttonName: 'Gengar' });
 defineQuizScreenshot('quiz-wrong', { buttonName: 'Sableye' });
-defineQuizScreenshot('quiz-regions', { buttonName: /^Region/, devices: ['small', 'landscape'] });
+defineQuizScreenshot('quiz-regions', { buttonName: /^Region/ });
 defineQuizScreenshot('quiz-record-italian-yellow-large-text', {
   quiz: LONG_NAME_QUESTION,
   buttonName: 'Crabominable',
@@ -27,22 +26,14 @@ defineQuizScreenshot('quiz-record-italian-yellow-large-text', {
   fontScale: 1.3,
 });
 
-defineCluesScreenshot('clues-start', { devices: PORTRAIT_DEVICES });
+defineCluesScreenshot('clues-start', {});
 defineCluesScreenshot('clues', { round: { clueCount: 2, wrongGuessIds: [46] } });
-defineCluesScreenshot('clues-guess', {
-  round: { clueCount: 1 },
-  prepare: (page) => typeGuess(page, 'para'),
-  devices: ['small'],
-});
+defineCluesScreenshot('clues-guess', { round: { clueCount: 1 }, prepare: (page) => typeGuess(page, 'para') });
 defineCluesScreenshot('clues-record', {
   round: { clueCount: 2, clueBestScore: 1 },
   prepare: (page) => submitGuess(page, 'Parasect'),
 });
-defineCluesScreenshot('clues-lost', {
-  round: { clueCount: 4 },
-  prepare: (page) => submitGuess(page, 'Pikachu'),
-  devices: PORTRAIT_DEVICES,
-});
+defineCluesScreenshot('clues-lost', { round: { clueCount: 4 }, prepare: (page) => submitGuess(page, 'Pikachu') });
 defineCluesScreenshot('clues-italian-black-large-text', {
   round: { creatureId: 720, clueCount: 4, wrongGuessIds: [25, 151, 94] },
   settings: { lang: 'it', caseColor: 'black', units: 'imperial' },

@@ -35,30 +35,23 @@ function removeCamera() {
 }
 
 const url = '/dex';
-const devices = ['small', 'landscape'];
 const largeText = { hasPlus: true, fontScale: 1.3 };
 
 defineScreenshot('scan', { url, prepare: openScan({ mode: 'confident', setUpPage: freezeAfterFirstFrame }) });
 defineScreenshot('scan-no-creature', { url, prepare: openScan({ mode: 'no creature' }) });
 defineScreenshot('scan-denied', { url, prepare: openScan({ isGranted: false }) });
-defineScreenshot('scan-prompt', {
-  url,
-  devices,
-  prepare: openScan({ isGranted: false, setUpPage: leaveCameraPending }),
-});
-defineScreenshot('scan-starting', { url, devices, prepare: openScan({ setUpPage: leaveCameraPending }) });
-defineScreenshot('scan-no-camera', { url, devices, prepare: openScan({ setUpPage: removeCamera }) });
-defineScreenshot('scan-model-failed', { url, devices, prepare: openScan({ mode: 'load failure' }) });
+defineScreenshot('scan-prompt', { url, prepare: openScan({ isGranted: false, setUpPage: leaveCameraPending }) });
+defineScreenshot('scan-starting', { url, prepare: openScan({ setUpPage: leaveCameraPending }) });
+defineScreenshot('scan-no-camera', { url, prepare: openScan({ setUpPage: removeCamera }) });
+defineScreenshot('scan-model-failed', { url, prepare: openScan({ mode: 'load failure' }) });
 defineScreenshot('scan-uncertain-spanish-black-large-text', {
   url,
-  devices,
   ...largeText,
   settings: { lang: 'es', caseColor: 'black' },
   prepare: openScan({ keyName: 'Escanear' }),
 });
 defineScreenshot('scan-denied-italian-yellow-large-text', {
   url,
-  devices,
   ...largeText,
   settings: { lang: 'it', caseColor: 'yellow' },
   prepare: openScan({ isGranted: false, keyName: 'Scansiona' }),

@@ -16,10 +16,5 @@ defineScreenshot('settings-italian-silver-large-text', {
 defineScreenshot('settings-tip', { url: '/settings', prepare: (page) => getButton(page, 'Leave a tip').click() });
 defineScreenshot('credits', { url: '/credits', settings: { lang: 'es' } });
 defineScreenshot('plus', { url: '/plus' });
-defineScreenshot('plus-offline', { url: '/settings', devices: ['small', 'landscape'], prepare: openPlusOffline });
-defineScreenshot('plus-owned', {
-  url: '/plus',
-  devices: ['small', 'phone'],
-  settings: { caseColor: 'purple' },
-  hasPlus: true,
-});
+defineScreenshot('plus-offline', { url: '/settings', prepare: openPlusOffline });
+defineScreenshot('plus-owned', { url: '/plus', settings: { caseColor: 'purple' }, hasPlus: true });

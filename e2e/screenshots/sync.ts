@@ -14,7 +14,6 @@ function defineSyncScreenshot(name, serverSettings, statusText, { title = ENGLIS
   defineScreenshot(`sync-${name}`, {
     url: '/settings',
     hasPlus: true,
-    devices: ['phone'],
     async prepare(page) {
       await page.evaluate((changes) => {
         const { syncApi } = globalThis.devServices;
@@ -31,12 +30,11 @@ function defineSyncScreenshot(name, serverSettings, statusText, { title = ENGLIS
 
 defineScreenshot('sync-locked', {
   url: '/settings',
-  devices: ['phone'],
   prepare: (page) => getButton(page, 'Cloud sync, needs Plus').scrollIntoViewIfNeeded(),
 });
-defineScreenshot('sync-off', { url: '/settings', hasPlus: true, devices: ['phone'], prepare: showSwitch });
+defineScreenshot('sync-off', { url: '/settings', hasPlus: true, prepare: showSwitch });
 defineSyncScreenshot('syncing', { delayMs: 9000 }, 'Syncing…');
-defineSyncScreenshot('synced', {}, 'Last synced just now', { devices: ['phone', 'landscape', 'unfolded'] });
+defineSyncScreenshot('synced', {}, 'Last synced just now');
 defineSyncScreenshot('offline', { mode: 'offline' }, 'Needs a connection');
 defineSyncScreenshot('timeout', { delayMs: 11_000 }, 'took too long');
 defineSyncScreenshot('refused', { mode: 'unavailable' }, 'could not sync');
@@ -45,5 +43,4 @@ defineSyncScreenshot('signed-out-italian-yellow-large-text', { mode: 'unauthoriz
   title: 'Sincronizzazione cloud',
   settings: { lang: 'it', caseColor: 'yellow' },
   fontScale: 1.3,
-  devices: ['phone', 'flip'],
 });

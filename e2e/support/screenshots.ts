@@ -38,7 +38,7 @@ async function writeContactSheet(name, captures) {
   const tiles = [];
   let top = 0;
   let sheetWidth = 0;
-  for (const row of rows.filter(({ length }) => length > 0)) {
+  for (const row of rows) {
     let left = 0;
     for (const { input, width } of row) {
       tiles.push({ input, left, top });
@@ -53,24 +53,21 @@ async function writeContactSheet(name, captures) {
 }
 
 /**
- * Loads `url`, runs `prepare(page)`, then captures each of `devices` as `screenshots/<device>/<name>.png` and all of
+ * Loads `url`, runs `prepare(page)`, then captures each of `DEVICES` as `screenshots/<device>/<name>.png` and all of
  * them together as `screenshots/<name>.png`.
  */
-export function defineScreenshot(
-  name,
-  { url, prepare = undefined, devices = Object.keys(DEVICES), fontScale = 1, ...storedState },
-) {
+export function defineScreenshot(name, { url, prepare = undefined, fontScale = 1, ...storedState }) {
   test(name, async ({ page }) => {
     const session = await page.context().newCDPSession(page);
     await openApp(page, url, storedState);
     await hideDevPanel(page);
-    await applyDevice(page, session, DEVICES[devices.includes('phone') ? 'phone' : devices[0]]);
+    await applyDevice(page, session, DEVICES.phone);
     await prepare?.(page);
     // Again, because `prepare` may reload the page.
     await hideDevPanel(page);
     await page.evaluate((scale) => globalThis.devServices.fontScale.set(scale), fontScale);
     const captures = [];
-    for (const deviceName of devices) {
+    for (const deviceName of Object.keys(DEVICES)) {
       await applyDevice(page, session, DEVICES[deviceName]);
       await page.waitForTimeout(SETTLE_MS);
       await mkdir(join(OUTPUT_DIRECTORY, deviceName), { recursive: true });
