@@ -26,8 +26,7 @@ const TRANSITION_MS = 600;
 async function findViolations(page) {
   await page.waitForTimeout(TRANSITION_MS);
   const { violations } = await new AxeBuilder({ page })
-    // The remaining rules concern the landmarks and headings of a web page, which a phone screen does not have.
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'])
     .exclude('[data-testid="dev-panel"]')
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

@@ -5,8 +5,7 @@ import { getPathnameForPosture, UNFOLD_HOLD_MS, type PosturePathname } from '@/d
 import { useAppStore } from '@/hooks/useAppStore';
 import { navigateBack } from '@/hooks/useNavigationActions';
 import { isModalOpen } from '@/hooks/useOpenModals';
-import { useServices } from '@/hooks/useServices';
-import { applyFoldReading, selectPosture } from '@/redux/fold/slice';
+import { selectPosture } from '@/redux/fold/slice';
 import type { Posture } from '@/types/fold';
 
 function navigateBetween(pathname: string, nextPathname: PosturePathname): void {
@@ -15,10 +14,9 @@ function navigateBetween(pathname: string, nextPathname: PosturePathname): void 
   else router.navigate(nextPathname);
 }
 
-/** Feeds the fold slice from the sensor, and moves between the lid, the Dex and the data screen as the posture changes. */
+/** Moves between the lid, the Dex and the data screen as the posture changes. */
 export function useFoldPosture(): void {
   const store = useAppStore();
-  const { foldSensor } = useServices();
   const pathname = usePathname();
   // Runs ahead of `pathname` after a posture change, because the next reading can arrive before the router renders.
   const expectedPathname = useRef(pathname);
@@ -30,8 +28,8 @@ export function useFoldPosture(): void {
   useLayoutEffect(() => {
     let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function followPosture(previous: Posture, posture: Posture): void {
-      const nextPathname = getPathnameForPosture(previous, posture, expectedPathname.current);
+    function followPosture(previous: Posture, next: Posture): void {
+      const nextPathname = getPathnameForPosture(previous, next, expectedPathname.current);
       // A modal would stay above the data screen, so the Dex keeps its menu or search instead.
       if (nextPathname === null || (nextPathname === '/data' && isModalOpen())) return;
       navigateBetween(expectedPathname.current, nextPathname);
@@ -39,12 +37,11 @@ export function useFoldPosture(): void {
     }
 
     // The posture at launch is not a change: the app stays on the lid, or on the screen that a link opened.
-    store.dispatch(applyFoldReading(foldSensor.getReading()));
+    let posture = selectPosture(store.getState());
 
-    const unsubscribe = foldSensor.subscribe((reading) => {
-      const previous = selectPosture(store.getState());
-      store.dispatch(applyFoldReading(reading));
-      const posture = selectPosture(store.getState());
+    const unsubscribe = store.subscribe(() => {
+      const previous = posture;
+      posture = selectPosture(store.getState());
       if (posture === previous) return;
 
       clearTimeout(holdTimer);
@@ -58,5 +55,5 @@ export function useFoldPosture(): void {
       unsubscribe();
       clearTimeout(holdTimer);
     };
-  }, [foldSensor, store]);
+  }, [store]);
 }

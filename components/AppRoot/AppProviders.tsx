@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { RootSizeContext } from '@/hooks/useDeviceLayout';
+import { useFoldReadings } from '@/hooks/useFoldReadings';
 import { FontScaleContext } from '@/hooks/useFontScale';
 import { useLanguageSetting } from '@/hooks/useLanguageSetting';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -32,12 +33,13 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
   const [rootSize, handleLayout] = useMeasuredSize({ width, height });
   const fontScale = useSyncExternalStore(services.fontScale.subscribe, services.fontScale.get);
   useLanguageSetting(store);
+  useFoldReadings(store, services.foldSensor);
 
   return (
     <GestureHandlerRootView>
       {/* For the default case. `AppearanceProvider` overrides it while it is mounted. */}
       <StatusBar style="light" />
-      <View testID="app-root" onLayout={handleLayout} style={styles.root}>
+      <View testID="app-root" role="main" onLayout={handleLayout} style={styles.root}>
         <Provider store={store}>
           <ServicesContext value={services}>
             <NarratorContext value={narrator}>
