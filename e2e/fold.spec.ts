@@ -39,8 +39,9 @@ function findControls() {
   }
 
   const selector = 'button, input, a, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]';
-  const controls = [...document.querySelectorAll(`[data-testid=app-root] :is(${selector})`)].filter(
-    (element) => !element.closest('[aria-hidden=true]') && hasArea(getVisibleBounds(element)),
+  const root = document.querySelector('[role=dialog]') ?? document.querySelector('[data-testid=app-root]');
+  const controls = [...root.querySelectorAll(selector)].filter(
+    (element) => !element.closest('[aria-hidden=true], [data-testid=scrim]') && hasArea(getVisibleBounds(element)),
   );
   const controlsOnFold = controls.filter((element) => hasArea(intersect(getVisibleBounds(element), fold)));
   return { hasControls: controls.length > 0, labelsOnFold: controlsOnFold.map((element) => element.ariaLabel) };
@@ -56,7 +57,7 @@ async function expectClearFolds(page, folds = FOLDS) {
   }
 }
 
-for (const url of ['/dex', '/data?id=133', '/quiz', '/clues', '/favourites']) {
+for (const url of ['/dex', '/data?id=133', '/quiz', '/clues', '/favourites', '/tracker/99', '/nowhere']) {
   test(`no control of ${url} intersects a vertical or horizontal fold, centred or not`, async ({ page }) => {
     await openApp(page, url, { hasPlus: true });
 
@@ -75,6 +76,32 @@ for (const url of ['/browse', '/tracker', '/tracker/1', '/trophies', '/team', '/
     );
   });
 }
+
+for (const [url, buttonName] of [
+  ['/dex', 'Menu'],
+  ['/dex', 'Search by name'],
+  ['/browse', 'Type'],
+  ['/settings', 'Leave a tip'],
+  ['/tracker/1', 'Mark all shown as caught'],
+]) {
+  test(`no control of the modal that "${buttonName}" opens intersects a fold`, async ({ page }) => {
+    await openApp(page, url, { hasPlus: true });
+
+    await getButton(page, buttonName).click();
+    await page.getByRole('dialog').waitFor();
+
+    await expectClearFolds(page);
+  });
+}
+
+test('no control of a dex search without results intersects a fold', async ({ page }) => {
+  await openApp(page, '/tracker/1', { hasPlus: true });
+
+  await getButton(page, 'Search').click();
+  await page.getByRole('textbox').fill('qqqqqqq');
+
+  await expectClearFolds(page);
+});
 
 test('no control of the half-open data screen intersects the fold', async ({ page }) => {
   await openApp(page, '/dex?id=133');

@@ -45,7 +45,11 @@ export function MoveRow({ move }: { move: MoveContent }): ReactElement {
       </View>
       {[power, accuracyText].map((value, index) => (
         <View key={index} style={moveColumnStyles.number}>
-          <AppText variant="smallNumber" color={value === null ? colors.textSecondary : colors.textPrimary}>
+          <AppText
+            variant="smallNumber"
+            maxFontScale={1.15}
+            color={value === null ? colors.textSecondary : colors.textPrimary}
+          >
             {value ?? NOT_APPLICABLE}
           </AppText>
         </View>

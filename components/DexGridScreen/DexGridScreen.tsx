@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { findDex } from '@/catalog/dexes';
 import { DexChecklist } from '@/components/DexGridScreen/DexChecklist';
 import { PlusGate } from '@/components/PlusScreen/PlusGate';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 import { SheetScreen } from '@/components/ui/SheetScreen';
-import { SheetScrollView } from '@/components/ui/SheetScrollView';
 
 export function DexGridScreen({ dexId }: { dexId: number }): ReactElement {
   const { t } = useTranslation();
@@ -18,14 +17,12 @@ export function DexGridScreen({ dexId }: { dexId: number }): ReactElement {
         <DexChecklist key={dex.id} dex={dex} />
       ) : (
         <SheetScreen title={t('menu.tracker')}>
-          <SheetScrollView>
-            <EmptyState
-              picture="map-search"
-              title={t('collection.tracker.unknownTitle')}
-              message={t('collection.tracker.unknownMessage')}
-              action={{ text: t('collection.tracker.open'), onPress: () => router.dismissTo('/tracker') }}
-            />
-          </SheetScrollView>
+          <SheetEmptyState
+            picture="map-search"
+            title={t('collection.tracker.unknownTitle')}
+            message={t('collection.tracker.unknownMessage')}
+            action={{ text: t('collection.tracker.open'), onPress: () => router.dismissTo('/tracker') }}
+          />
         </SheetScreen>
       )}
     </PlusGate>

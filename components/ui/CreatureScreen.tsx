@@ -25,7 +25,7 @@ interface CreatureScreenProps {
 }
 
 /** Below this ratio of height to width, the sprite is larger beside the name than under it. */
-const WIDE_ASPECT_RATIO = 0.72;
+const WIDE_ASPECT_RATIO = 0.78;
 
 /** The lit screen with a creature's number, name, category, sprite and types. It fills its parent. */
 export function CreatureScreen({

@@ -10,7 +10,7 @@ import type { IconName } from '@/types/icon';
 
 interface EmptyStateProps {
   /** An icon name, or a picture of about 90 points. */
-  picture: IconName | ReactElement;
+  picture?: IconName | ReactElement;
   title: string;
   message?: string;
   action?: { text: string; onPress: () => void };

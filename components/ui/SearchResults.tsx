@@ -4,8 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/Card';
 import { CreatureRow } from '@/components/ui/CreatureRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SheetScrollView } from '@/components/ui/SheetScrollView';
+import { SheetEmptyState } from '@/components/ui/SheetEmptyState';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { useGridContentStyle } from '@/hooks/useSheetContentStyle';
 import { spacing } from '@/theme/metrics';
@@ -27,14 +26,10 @@ export const SearchResults = memo(function SearchResults({ results, onSelect }: 
   const contentStyle = useGridContentStyle(spacing.xs);
 
   if (results === null || results.length === 0) {
-    return (
-      <SheetScrollView>
-        {results === null ? (
-          <EmptyState picture="magnify" title={t('search.promptTitle')} message={t('search.promptMessage')} />
-        ) : (
-          <EmptyState picture="magnify-close" title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />
-        )}
-      </SheetScrollView>
+    return results === null ? (
+      <SheetEmptyState picture="magnify" title={t('search.promptTitle')} message={t('search.promptMessage')} />
+    ) : (
+      <SheetEmptyState picture="magnify-close" title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />
     );
   }
   const columnCount = isSideBySide ? 2 : 1;

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { useDeviceLayout } from '@/hooks/useDeviceLayout';
@@ -13,12 +14,15 @@ interface SearchSheetScreenProps extends Omit<ComponentProps<typeof SheetScreen>
 
 /** A `SheetScreen` that ends above the keyboard, with a search field under its title, or beside it in a wide window. */
 export function SearchSheetScreen({ searchField, actions, ...screenProps }: SearchSheetScreenProps): ReactElement {
-  const { isSideBySide } = useDeviceLayout();
+  const { isSideBySide, regions } = useDeviceLayout();
+  const insets = useSafeAreaInsets();
+  // The field and the actions share the second half, so that the field is off a fold.
+  const hasInlineField = isSideBySide && regions !== null && searchField !== null;
   const headerActions = (
-    <>
-      {isSideBySide && searchField && <View style={styles.inlineField}>{searchField}</View>}
+    <View style={[styles.actions, hasInlineField && { width: regions.second.width - insets.right - spacing.sm }]}>
+      {hasInlineField && <View style={styles.inlineField}>{searchField}</View>}
       {actions}
-    </>
+    </View>
   );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
@@ -29,5 +33,6 @@ export function SearchSheetScreen({ searchField, actions, ...screenProps }: Sear
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.background },
-  inlineField: { width: '42%', marginRight: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  inlineField: { flex: 1, marginRight: spacing.sm },
 });

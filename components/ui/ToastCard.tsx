@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
+import { useDeviceLayout } from '@/hooks/useDeviceLayout';
 import { colors, displayColors, keyColors, lensColors, shadows } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import type { IconName } from '@/types/icon';
@@ -24,13 +25,22 @@ const KIND_ICONS: Record<ToastKind, { name: IconName; color: string }> = {
 };
 
 export function ToastCard({ kind, message, action, isVisible }: ToastCardProps): ReactElement {
+  const { isFolded, isSideBySide, regions } = useDeviceLayout();
+  const secondHalfWidth = isFolded && isSideBySide && regions ? regions.second.width : null;
+
   function handleActionPress(): void {
     Toast.hide();
     action?.onPress();
   }
 
   return (
-    <View aria-hidden={!isVisible} style={styles.card}>
+    <View
+      aria-hidden={!isVisible}
+      style={[
+        styles.card,
+        secondHalfWidth !== null && [styles.besideFold, { width: secondHalfWidth - 2 * spacing.edge }],
+      ]}
+    >
       <Icon {...KIND_ICONS[kind]} />
       <AppText color={colors.textInverse} style={styles.message}>
         {message}
@@ -52,9 +62,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm + 2,
     paddingLeft: spacing.edge,
     paddingRight: spacing.sm,
+    // Separates the card from a green display or the black case.
+    borderWidth: 2,
+    borderColor: colors.surface,
     borderRadius: radii.card,
     backgroundColor: colors.textPrimary,
     boxShadow: shadows.floating,
   },
+  besideFold: { alignSelf: 'flex-end', marginRight: spacing.edge },
   message: { flex: 1, paddingVertical: spacing.sm + 2 },
 });

@@ -6,6 +6,10 @@ async function searchFor(page, query) {
   await page.getByRole('textbox').fill(query);
 }
 
+async function enterInvalidNumber(page) {
+  for (const name of ['0', 'OK']) await getButton(page, name).click();
+}
+
 async function reloadWithUnreadableStorage(page) {
   await page.addInitScript(() => {
     const { getItem } = Storage.prototype;
@@ -42,7 +46,12 @@ defineScreenshot('dex-spanish-black', {
   settings: { lang: 'es', caseColor: 'black' },
   hasPlus: true,
 });
-defineScreenshot('dex-invalid-number', { url: '/dex?id=9999', settings: { caseColor: 'silver' }, hasPlus: true });
+defineScreenshot('dex-invalid-number', {
+  url: '/dex',
+  beforeCapture: enterInvalidNumber,
+  settings: { caseColor: 'silver' },
+  hasPlus: true,
+});
 defineScreenshot('menu', { url: '/dex?id=6', prepare: (page) => getButton(page, 'Menu').click() });
 defineScreenshot('search-prompt', { url: '/dex', prepare: (page) => searchFor(page, '') });
 defineScreenshot('search-results', { url: '/dex', prepare: (page) => searchFor(page, 'char') });

@@ -54,9 +54,12 @@ async function writeContactSheet(name, captures) {
 
 /**
  * Loads `url`, runs `prepare(page)`, then captures each of `DEVICES` as `screenshots/<device>/<name>.png` and all of
- * them together as `screenshots/<name>.png`.
+ * them together as `screenshots/<name>.png`. `beforeCapture(page)` runs on each device, for a state that expires.
  */
-export function defineScreenshot(name, { url, prepare = undefined, fontScale = 1, ...storedState }) {
+export function defineScreenshot(
+  name,
+  { url, prepare = undefined, beforeCapture = undefined, fontScale = 1, ...storedState },
+) {
   test(name, async ({ page }) => {
     const session = await page.context().newCDPSession(page);
     await openApp(page, url, storedState);
@@ -69,6 +72,7 @@ export function defineScreenshot(name, { url, prepare = undefined, fontScale = 1
     const captures = [];
     for (const deviceName of Object.keys(DEVICES)) {
       await applyDevice(page, session, DEVICES[deviceName]);
+      await beforeCapture?.(page);
       await page.waitForTimeout(SETTLE_MS);
       await mkdir(join(OUTPUT_DIRECTORY, deviceName), { recursive: true });
       const input = await page.screenshot({ path: join(OUTPUT_DIRECTORY, deviceName, `${name}.png`) });
