@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { findDex } from '@/catalog/dexes';
 import { writeEdit } from '@/db/collection';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { advanceTime, finishListMount, renderApp } from '@/test/support/renderApp';
 import { createTestDatabase } from '@/test/support/testDatabase';
 
 export const EDIT_TIME = '2026-03-14T12:00:00.000Z';
@@ -19,17 +19,19 @@ export const fillTeam = (creatureIds) =>
 export async function renderWithEdits(url, edits = [], options = {}) {
   const database = await createTestDatabase();
   for (const edit of edits) await database.runTransaction((connection) => writeEdit(connection, edit, EDIT_TIME));
-  return { database, ...(await renderApp({ url, hasPlus: true, services: { database }, ...options })) };
+  const app = await renderApp({ url, hasPlus: true, services: { database }, ...options });
+  await finishListMount();
+  return { database, ...app };
 }
 
 export async function navigateTo(url) {
   act(() => router.navigate(url));
-  await advanceTime();
+  await finishListMount();
 }
 
 export async function typeQuery(query) {
   fireEvent.changeText(screen.getByLabelText('Name or number'), query);
-  await advanceTime();
+  await finishListMount();
 }
 
 export const getCell = (name) => screen.getByRole('checkbox', { name: new RegExp(`, ${name}$`) });

@@ -11,7 +11,7 @@ export const LANDSCAPE = { width: 844, height: 390 };
 export const UNFOLDED = { width: 848, height: 740 };
 
 const FRAME_MS = 16;
-const LIST_MOUNT_FRAME_COUNT = 16;
+const LIST_MOUNT_FRAME_COUNT = 20;
 
 beforeEach(async () => {
   jest.useRealTimers();

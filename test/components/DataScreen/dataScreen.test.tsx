@@ -19,6 +19,7 @@ import {
 async function openTab(name, id, options = {}) {
   const app = await renderApp({ url: `/data?id=${id}`, ...options });
   await pressControl(name, 'tab');
+  await finishListMount();
   return app;
 }
 
@@ -200,7 +201,6 @@ describe('Where to find', () => {
 
   it('renders only the visible rows of an expanded game of Magikarp’s', async () => {
     await openTab('Where to find', 129, { hasPlus: true });
-    await finishListMount();
     const games = buildLocations(getCreature(129), 'en', getFixedT('en'));
     const { name, locations } = games.find(({ gameSlug }) => gameSlug === 'sword');
 

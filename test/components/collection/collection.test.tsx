@@ -79,6 +79,7 @@ describe('tracker', () => {
   it('shows a new catch in the list after going back', async () => {
     await renderWithEdits('/tracker');
     await pressControl('Kanto, Red / Blue, 0 of 151 caught');
+    await finishListMount();
     await toggleCell('Ivysaur');
 
     await pressControl('Back');
@@ -95,7 +96,6 @@ describe('tracker', () => {
 
   it('renders no control but the toggled cell', async () => {
     await renderWithEdits('/tracker/1');
-    await finishListMount();
     expect(screen.getAllByRole('checkbox').length).toBeGreaterThan(20);
     jest.mocked(HapticPressable).mockClear();
 
@@ -107,7 +107,6 @@ describe('tracker', () => {
 
   it('ends with the database equal to the screen after 200 rapid toggles', async () => {
     const { database } = await renderWithEdits('/tracker/1');
-    await finishListMount();
     const cells = screen.getAllByRole('checkbox').slice(0, 7);
 
     for (let index = 0; index < 200; index += 1) fireEvent.press(cells[index % cells.length]);
@@ -205,6 +204,7 @@ describe('trophies', () => {
     expect(screen.getByText('Kanto complete!')).toBeOnTheScreen();
     expect(screen.getByTestId('trophy-badge-1')).toBeOnTheScreen();
     await pressControl('See my trophies');
+    await finishListMount();
     expect(getButton('Kanto, Red / Blue, Earned on 5 Apr 2026')).toBeOnTheScreen();
     expect(getButton('Kanto, Yellow, not earned yet, 0 of 151 caught')).toBeOnTheScreen();
   });
