@@ -7,29 +7,32 @@ import { CreatureTile } from '@/components/ui/CreatureTile';
 import { Icon } from '@/components/ui/Icon';
 import { Sprite } from '@/components/ui/Sprite';
 import { formatRegionalNumber } from '@/domain/dexEntries';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIsCaught } from '@/hooks/useIsCaught';
 import { useOpenEntryOnLongPress } from '@/hooks/useOpenEntryOnLongPress';
 import { useLanguage } from '@/hooks/useSettings';
-import { selectIsCaught } from '@/redux/collection/slice';
 import { toggleCatch } from '@/redux/collection/thunks';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { RegionalDexEntry } from '@/types/creature';
+import type { EnqueueTask } from '@/utils/frameQueue';
 
 interface CatchCellProps {
   dexId: number;
   entry: RegionalDexEntry;
+  enqueueUpdate: EnqueueTask;
 }
 
 export const CatchCell = memo(function CatchCell({
   dexId,
   entry: { number, creatureId },
+  enqueueUpdate,
 }: CatchCellProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const longPressProps = useOpenEntryOnLongPress(creatureId);
-  const isCaught = useAppSelector((state) => selectIsCaught(state, dexId, creatureId));
+  const isCaught = useIsCaught(dexId, creatureId, enqueueUpdate);
   const creature = getCreature(creatureId);
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCreature } from '@/catalog/creatures';
@@ -20,7 +20,7 @@ import { removeTeamMembers, setTeamSlot } from '@/redux/collection/thunks';
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const team = useAppSelector(selectTeam);
+  const team = useDeferredValue(useAppSelector(selectTeam));
   const [editedSlot, setEditedSlot] = useState<number | null>(null);
   const members = team.filter((creatureId) => creatureId !== null).map(getCreature);
   const matchups = getTeamMatchups(members);

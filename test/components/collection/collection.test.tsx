@@ -110,7 +110,7 @@ describe('tracker', () => {
     const cells = screen.getAllByRole('checkbox').slice(0, 7);
 
     for (let index = 0; index < 200; index += 1) fireEvent.press(cells[index % cells.length]);
-    await advanceTime();
+    await finishListMount();
 
     const rows = await queryRows<{ creatureId: number }>(database, 'SELECT creatureId FROM catches WHERE NOT deleted');
     const checkedNumbers = screen
@@ -118,6 +118,16 @@ describe('tracker', () => {
       .map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)[0]));
     expect(checkedNumbers).toEqual([1, 2, 3, 4]);
     expect(rows.map(({ creatureId }) => creatureId)).toEqual(checkedNumbers);
+  });
+
+  it('checks every mounted cell after mark-all', async () => {
+    await renderWithEdits('/tracker/1');
+    await pressControl(MARK_ALL);
+
+    await pressControl('Mark and earn the trophy');
+    await finishListMount();
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(screen.getAllByRole('checkbox').length);
   });
 
   it('reverts the cell and tells the user when the write fails', async () => {
