@@ -25,6 +25,29 @@ test('keeps the scroll position while an entry is open', async ({ page }) => {
   await expect(getTile(page, 'Abra')).toBeInViewport();
 });
 
+test('keeps the first visible entry in view when the column count changes', async ({ page }) => {
+  await openApp(page, '/browse');
+  await scrollToTile(page, 'Mew');
+  await getTile(page, 'Mew').evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await expect(getTile(page, 'Cyndaquil')).toBeInViewport();
+
+  await page.setViewportSize({ width: 848, height: 740 });
+
+  await expect(getTile(page, 'Mareep')).toBeInViewport();
+  await expect(getTile(page, 'Mew')).toBeInViewport();
+});
+
+test('shows the first result of a query that is typed after the column count changed', async ({ page }) => {
+  await openApp(page, '/browse');
+  await scrollToTile(page, 'Abra');
+  await page.setViewportSize({ width: 848, height: 740 });
+  await expect(getTile(page, 'Ponyta')).toBeInViewport();
+
+  await page.getByRole('textbox').fill('char');
+
+  await expect(getTile(page, 'Charmander')).toBeInViewport();
+});
+
 test('shows the first result when a query is typed in a scrolled grid', async ({ page }) => {
   await openApp(page, '/browse');
   await scrollToTile(page, 'Abra');

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 interface IncrementalDataOptions {
   batchSize: number;
+  /** Returns all of the initial `data` from the first render. */
+  isInitiallyComplete?: boolean;
   /** Called before each batch. When it returns true, all remaining items are added at once. */
   isSaturated?: () => boolean;
   /** If set, new `data` starts again from its first batch on the next frame, and this is called first. */
@@ -16,9 +18,9 @@ function getNextLimit(limit: number, batchSize: number): number {
 /** Returns a prefix of `data` that starts empty and grows by `batchSize` items per frame, until it is `data` itself. */
 export function useIncrementalData<Item>(
   data: readonly Item[],
-  { batchSize, isSaturated, onRestart }: IncrementalDataOptions,
+  { batchSize, isInitiallyComplete = false, isSaturated, onRestart }: IncrementalDataOptions,
 ): readonly Item[] {
-  const [progress, setProgress] = useState({ items: data, limit: 0 });
+  const [progress, setProgress] = useState({ items: data, limit: isInitiallyComplete ? Infinity : 0 });
   const { limit } = progress;
   const items = onRestart ? progress.items : data;
   const isComplete = items === data && limit === Infinity;
