@@ -17,6 +17,7 @@ export interface IncrementalListProps<Item> extends FlashListProps<Item> {
 
 const DRAW_DISTANCE = 250;
 const MIN_BATCH_SIZE = 2;
+const MAX_BATCH_SIZE = 4;
 
 /** A FlashList that mounts a few cells per frame, where a plain one would mount all visible cells in one task. */
 export function IncrementalList<Item>({
@@ -44,7 +45,7 @@ export function IncrementalList<Item>({
   }
 
   const mountedData = useIncrementalData(data, {
-    batchSize: Math.ceil(MIN_BATCH_SIZE / numColumns) * numColumns,
+    batchSize: Math.min(Math.max(numColumns, MIN_BATCH_SIZE), MAX_BATCH_SIZE),
     isInitiallyComplete: initialIndex > 0,
     isSaturated: isRenderWindowFull,
     onRestart: isFiltered ? scrollToTop : undefined,
