@@ -10,6 +10,16 @@ export function navigateBack(): void {
   else router.replace('/dex');
 }
 
+// These two navigate in a new task, apart from the one that renders the control's release.
+
+export function navigateBackAfterPress(): void {
+  setTimeout(navigateBack);
+}
+
+export function openDataScreen(): void {
+  setTimeout(() => router.navigate('/data'));
+}
+
 export function openDexGrid(dexId: number): void {
   router.navigate(`/tracker/${dexId}`);
 }

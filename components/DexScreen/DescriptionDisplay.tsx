@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,16 +8,13 @@ import { Description } from '@/components/DexScreen/Description';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
+import { openDataScreen } from '@/hooks/useNavigationActions';
 import { useCurrentCreature, useLanguage } from '@/hooks/useSettings';
 import { displayColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 
 /** The footer's touch target extends over the end of the text, which has the same action. */
 const FOOTER_OVERLAP = 16;
-
-function openDataScreen(): void {
-  router.navigate('/data');
-}
 
 /** The content of the green display: the entry text above its origin. Both open the data screen. */
 export function DescriptionDisplay({ isLarge }: { isLarge: boolean }): ReactElement {

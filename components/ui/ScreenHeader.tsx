@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { navigateBack } from '@/hooks/useNavigationActions';
+import { navigateBackAfterPress } from '@/hooks/useNavigationActions';
 import { useCasePalette } from '@/hooks/useSettings';
 import { spacing } from '@/theme/metrics';
 
@@ -16,7 +16,7 @@ interface ScreenHeaderProps {
 }
 
 /** The back arrow and title on the case. Its parent supplies the safe area and the edge padding. */
-export function ScreenHeader({ title, actions, onBack = navigateBack }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, actions, onBack = navigateBackAfterPress }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const palette = useCasePalette();
   return (
