@@ -10,7 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
     inlineRequires: true,
-    // The services need the side effects of `expo` before an entry point first uses it. The rest run in every render.
+    // The services need the side effects of `expo` before an entry point first uses it. The others are used in every render.
     nonInlinedRequires: [
       'expo',
       'react',

@@ -10,7 +10,7 @@ interface IncrementalDataOptions {
   onRestart?: () => void;
 }
 
-/** The first item has a frame to itself, because it also pays for loading its component and for the first layout. */
+/** The first batch is one item, because its frame also evaluates the cell's module and runs the first layout. */
 function getNextLimit(limit: number, batchSize: number): number {
   return limit === 0 ? 1 : (Math.floor(limit / batchSize) + 1) * batchSize;
 }

@@ -10,12 +10,12 @@ export function navigateBack(): void {
   else router.replace('/dex');
 }
 
-// These two navigate in a new task, apart from the one that renders the control's release.
-
+/** Navigates in a new task, separate from the one that renders the control's released state. */
 export function navigateBackAfterPress(): void {
   setTimeout(navigateBack);
 }
 
+/** Navigates in a new task, as `navigateBackAfterPress` does. */
 export function openDataScreen(): void {
   setTimeout(() => router.navigate('/data'));
 }

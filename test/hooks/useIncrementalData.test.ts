@@ -65,14 +65,22 @@ it('returns changed data whole when there is no onRestart', () => {
 });
 
 it('restarts changed data from its first batch when there is an onRestart', () => {
-  const onRestart = jest.fn();
-  const { result, rerender } = renderIncrementalData({ onRestart });
+  const { result, rerender } = renderIncrementalData({ onRestart: () => {} });
   runFrames(5);
 
   rerender(LETTERS);
   runFrames(1);
 
   expect(result.current).toEqual(['a', 'b']);
+});
+
+it('calls onRestart once for changed data', () => {
+  const onRestart = jest.fn();
+  const { rerender } = renderIncrementalData({ onRestart });
+
+  rerender(LETTERS);
+  runFrames(5);
+
   expect(onRestart).toHaveBeenCalledTimes(1);
 });
 
